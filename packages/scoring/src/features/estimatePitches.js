@@ -1,0 +1,89 @@
+// Multiple-F0 estimation by iterative harmonic summation and cancellation, with a spectral smoothness constraint
+// (Klapuri, "Multiple fundamental frequency estimation based on harmonicity and spectral smoothness", 2003).
+import { convertHzToPitch, convertPitchToHz } from '../numeric.js';
+
+const HARMONIC_COUNT = 14;
+const HARMONIC_DECAY = 0.5;
+const HARMONIC_WEIGHTS = Array.from({ length: HARMONIC_COUNT + 1 }, (_, harmonic) => harmonic ** -HARMONIC_DECAY);
+/** A third of a semitone. */
+const FREQUENCY_TOLERANCE = 0.02;
+/** Phone microphones and small instrument bodies attenuate fundamentals below this frequency. */
+export const LOW_CUTOFF_HZ = 220;
+const SEED_PEAK_COUNT = 4;
+const MAX_SEED_HARMONIC = 6;
+const MISSING_FUNDAMENTAL_FACTOR = 0.5;
+
+/** Returns the peaks indexed by harmonic number. Each match updates the spacing, which follows a stiff string's stretch. */
+function collectPartials(peaks, fundamentalHz) {
+  const partials = new Array(HARMONIC_COUNT + 2).fill(null);
+  let spacingHz = fundamentalHz;
+  for (const peak of peaks) {
+    const harmonic = Math.round(peak.frequencyHz / spacingHz);
+    if (harmonic > HARMONIC_COUNT) break;
+    const deviation = Math.abs(peak.frequencyHz / spacingHz - harmonic);
+    if (harmonic === 0 || deviation > FREQUENCY_TOLERANCE * Math.min(harmonic, MAX_SEED_HARMONIC)) continue;
+    if (partials[harmonic] && partials[harmonic].amplitude > peak.amplitude) continue;
+    partials[harmonic] = peak;
+    if (harmonic > 2) spacingHz = (spacingHz + peak.frequencyHz / harmonic) / 2;
+  }
+  return partials;
+}
+
+const getAmplitude = (partial) => (partial ? partial.amplitude : 0);
+
+/** A partial counts only as far as its neighbors support it, so a subharmonic of a real note scores nothing. */
+function calculateSalience(partials, fundamentalHz) {
+  let salience = Math.sqrt(getAmplitude(partials[1]));
+  for (let harmonic = 2; harmonic <= HARMONIC_COUNT; harmonic++) {
+    if (!partials[harmonic]) continue;
+    const { amplitude } = partials[harmonic];
+    // A clarinet's low register has odd harmonics only.
+    const oddNeighbor = harmonic % 2 === 1 ? getAmplitude(partials[harmonic - 2]) : 0;
+    const support = Math.max(getAmplitude(partials[harmonic - 1]), getAmplitude(partials[harmonic + 1]), oddNeighbor);
+    salience += HARMONIC_WEIGHTS[harmonic] * Math.sqrt(Math.min(amplitude, 3 * support));
+  }
+  return partials[1] || fundamentalHz < LOW_CUTOFF_HZ ? salience : MISSING_FUNDAMENTAL_FACTOR * salience;
+}
+
+function findBestCandidate(peaks, minHz, maxHz) {
+  const seeds = peaks.toSorted((a, b) => b.amplitude - a.amplitude).slice(0, SEED_PEAK_COUNT);
+  let best = { salience: 0, partials: null };
+  for (const seed of seeds) {
+    for (let harmonic = 1; harmonic <= MAX_SEED_HARMONIC; harmonic++) {
+      const fundamentalHz = seed.frequencyHz / harmonic;
+      if (fundamentalHz < minHz || fundamentalHz > maxHz) continue;
+      const partials = collectPartials(peaks, fundamentalHz);
+      const salience = calculateSalience(partials, fundamentalHz);
+      if (salience > best.salience) best = { salience, partials };
+    }
+  }
+  return best;
+}
+
+function describeCandidate({ salience, partials }) {
+  let weightedHz = 0;
+  let totalWeight = 0;
+  let energy = 0;
+  partials.forEach((partial, harmonic) => {
+    if (!partial) return;
+    weightedHz += (partial.amplitude * partial.frequencyHz) / harmonic;
+    totalWeight += partial.amplitude;
+    energy += partial.amplitude ** 2;
+  });
+  return { pitch: convertHzToPitch(weightedHz / totalWeight), salience: salience ** 2, amplitude: Math.sqrt(energy) };
+}
+
+/** Returns up to `maxCount` of `{ pitch, salience, amplitude }`. Both measures are proportional to the signal level. */
+export function estimatePitches(peaks, { minPitch, maxPitch }, maxCount) {
+  const minHz = convertPitchToHz(minPitch - 0.5);
+  const maxHz = convertPitchToHz(maxPitch + 0.5);
+  const estimates = [];
+  let residualPeaks = peaks;
+  while (estimates.length < maxCount) {
+    const candidate = findBestCandidate(residualPeaks, minHz, maxHz);
+    if (!candidate.partials) break;
+    estimates.push(describeCandidate(candidate));
+    residualPeaks = residualPeaks.filter((peak) => !candidate.partials.includes(peak));
+  }
+  return estimates;
+}

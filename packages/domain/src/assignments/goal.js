@@ -1,0 +1,39 @@
+import { isScoredContent } from './assignedContent.js';
+
+// Without this floor, a clean performance at half speed with the slider at the goal tempo totals 80.
+const MIN_PLAYED_TEMPO_PCT_OF_GOAL = 90;
+
+/** Returns whether `attempt` was both set to `goalTempo` or faster and played close to it. */
+export function isAtGoalTempo(attempt, goalTempo) {
+  return attempt.tempoPct >= goalTempo && attempt.playedTempoPct >= (goalTempo * MIN_PLAYED_TEMPO_PCT_OF_GOAL) / 100;
+}
+
+function coversAssignedBars(barRange, assignment) {
+  const startBar = assignment.barRange?.startBar ?? assignment.content.firstBar;
+  const endBar = assignment.barRange?.endBar ?? assignment.content.lastBar;
+  return barRange.startBar <= startBar && barRange.endBar >= endBar;
+}
+
+function coversWholeReference(timeRange, content) {
+  return timeRange.startSec === 0 && timeRange.endSec >= content.durationSec;
+}
+
+/** Returns whether an attempt on this passage covers all that `assignment` asks for. A null range is the whole piece. */
+export function countsTowardGoal({ barRange, timeRange }, assignment) {
+  if (barRange && !coversAssignedBars(barRange, assignment)) return false;
+  return !timeRange || coversWholeReference(timeRange, assignment.content);
+}
+
+/** Returns the goal's conditions, each with the values that describe it. Unscored content has only `attempts`. */
+export function listGoalConditions(assignment) {
+  const { attemptCount, minAttempts, bestTotalAtGoalTempo, targetScore, goalTempo } = assignment;
+  const attemptsCondition = { kind: 'attempts', isMet: attemptCount >= minAttempts, attemptCount, minAttempts };
+  if (!isScoredContent(assignment.content)) return [attemptsCondition];
+
+  const isMet = bestTotalAtGoalTempo !== null && bestTotalAtGoalTempo >= targetScore;
+  return [attemptsCondition, { kind: 'scoreAtTempo', isMet, targetScore, goalTempo }];
+}
+
+export function isGoalMet(assignment) {
+  return listGoalConditions(assignment).every((condition) => condition.isMet);
+}

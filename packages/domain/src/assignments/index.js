@@ -3,5 +3,7 @@ export * from './assignmentSchemas.js';
 export * from './assignmentStatus.js';
 export * from './attemptSummary.js';
 export * from './goal.js';
+export * from './limitNoteMarks.js';
 export * from './recordingTime.js';
+export * from './resolveTimeZone.js';
 export * from './totalScore.js';

@@ -1,0 +1,73 @@
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN } from '../../styles/theme';
+import { useStyles } from '../../styles/themeHooks';
+import ActionFooter from './ActionFooter';
+import FocusedStatusBar from './FocusedStatusBar';
+import HomeGreeting from './HomeGreeting';
+import OfflineBanner from './OfflineBanner';
+import ShortcutRow from './ShortcutRow';
+import UnsentWritesBanner from './UnsentWritesBanner';
+
+/**
+ * The frame of each role's home: the teal `greeting` with its `summary`, `shortcuts`, then `children` above a
+ * virtualized list of `items`. `intro` goes above the shortcuts, `placeholder` shows while `items` is empty, and
+ * `outro` follows the list.
+ */
+export default function HomeLayout(props) {
+  const {
+    greeting,
+    summary,
+    intro,
+    shortcuts,
+    children,
+    items,
+    renderItem,
+    itemGap = 12,
+    placeholder,
+    outro,
+    footer,
+  } = props;
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+
+  const listHeader = (
+    <>
+      <HomeGreeting greeting={greeting}>{summary}</HomeGreeting>
+      <View style={[styles.column, styles.sections]}>
+        <OfflineBanner />
+        <UnsentWritesBanner />
+        {intro}
+        <ShortcutRow shortcuts={shortcuts} />
+        {children}
+      </View>
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <FocusedStatusBar style="light" />
+      <View style={[styles.statusBarFill, { height: insets.top }]} />
+      <FlatList
+        data={items}
+        renderItem={(row) => <View style={[styles.column, { paddingBottom: itemGap }]}>{renderItem(row)}</View>}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={<View style={[styles.column, styles.placeholder]}>{placeholder}</View>}
+        ListFooterComponent={<View style={[styles.column, styles.sections]}>{outro}</View>}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+      />
+      <ActionFooter>{footer}</ActionFooter>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    statusBarFill: { backgroundColor: colors.brand },
+    list: { flexGrow: 1 },
+    column: { ...CONTENT_COLUMN, paddingHorizontal: 16 },
+    sections: { paddingVertical: 12, gap: 12 },
+    placeholder: { flexGrow: 1 },
+  });

@@ -1,0 +1,3 @@
+export default function LiveLessonProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+export const AdapterContext = createContext(null);
+export const ProfileContext = createContext(null);

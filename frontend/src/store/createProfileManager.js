@@ -1,0 +1,78 @@
+import { signOutClient, watchSignOut } from '../api/credentialService';
+import { openGuestSession, openProfileSession } from './openSession';
+import { clearCachedData, readProfileList, writeProfileList } from './profileStorage';
+
+/**
+ * Returns the external store of `{ profiles, session, error }`: who is signed in on this phone, and the open session.
+ * Changes run one after another, so two never open or close a session at once.
+ */
+export default function createProfileManager(adapters) {
+  const listeners = new Set();
+  let snapshot = { profiles: [], session: null, error: null };
+  let lastChange = Promise.resolve();
+  let stopWatchingSignOut = null;
+
+  function publishSnapshot(fields) {
+    snapshot = { ...snapshot, ...fields };
+    for (const listener of listeners) listener();
+  }
+
+  function enqueueChange(applyChange) {
+    lastChange = lastChange.then(applyChange, applyChange);
+    return lastChange;
+  }
+
+  async function closeSession() {
+    stopWatchingSignOut?.();
+    await snapshot.session?.close();
+  }
+
+  async function openSession(profiles, activeUserId) {
+    await closeSession();
+    const profile = profiles.find(({ userId }) => userId === activeUserId);
+    const session = profile ? await openProfileSession(adapters, profile) : openGuestSession(adapters);
+    stopWatchingSignOut = profile && watchSignOut(session.client, () => removeProfile(profile.userId));
+    publishSnapshot({ profiles, session, error: null });
+  }
+
+  async function saveProfiles(profiles, activeUserId) {
+    await writeProfileList({ profiles, activeUserId });
+    if (activeUserId === snapshot.session.userId) publishSnapshot({ profiles });
+    else await openSession(profiles, activeUserId);
+  }
+
+  function omitProfile(userId) {
+    return snapshot.profiles.filter((profile) => profile.userId !== userId);
+  }
+
+  function removeProfile(userId) {
+    return enqueueChange(async () => {
+      const openUserId = snapshot.session.userId;
+      await saveProfiles(omitProfile(userId), openUserId === userId ? null : openUserId);
+      await signOutClient(adapters.getClient(userId));
+      await clearCachedData(adapters.files, userId);
+    });
+  }
+
+  async function restoreSession() {
+    const { profiles, activeUserId } = await readProfileList();
+    await openSession(profiles, activeUserId);
+  }
+
+  return {
+    getSnapshot: () => snapshot,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    start: () => enqueueChange(restoreSession).catch((error) => publishSnapshot({ error })),
+    stop: () => enqueueChange(closeSession),
+
+    /** Adds a signed-in `profile`, `{ userId, role }`, to the phone when it is new, and opens it. */
+    openProfile: (profile) =>
+      enqueueChange(() => saveProfiles([...omitProfile(profile.userId), profile], profile.userId)),
+
+    /** Signs a profile out and removes its cache. When it was open, no other profile opens in its place. */
+    removeProfile,
+  };
+}

@@ -1,0 +1,55 @@
+import { reconnectClient } from '../api/clientService';
+import { describeReason } from '../utils/errors';
+import { selectIsOnline, setOnline } from './connectionSlice';
+import createAppStore from './createAppStore';
+import createMediaCache from './media/createMediaCache';
+import { persistProfileState, readProfileState } from './profileStorage';
+import createWriteQueue from './queue/createWriteQueue';
+import { sendQueueEntry } from './queue/queueOperations';
+import { writeQueue } from './queue/queueStorage';
+import { showToast } from './toastSlice';
+
+/** Returns the session of nobody: a store for the connection state and toasts, and the guest client. */
+export function openGuestSession({ getClient, watchConnection }) {
+  const store = createAppStore();
+  const stopWatching = watchConnection((isOnline) => store.dispatch(setOnline(isOnline)));
+  return { userId: null, role: null, client: getClient(null), store, close: stopWatching };
+}
+
+/** Restores a profile's stored state and starts its write queue. Nothing here waits for the network. */
+export async function openProfileSession({ getClient, createMediaStore, files, watchConnection }, { userId, role }) {
+  const store = createAppStore(await readProfileState(userId));
+  const client = getClient(userId);
+  const mediaStore = createMediaStore({ client, files });
+  const mediaCache = createMediaCache({ userId, files, mediaStore });
+  const services = { userId, role, client, files, mediaStore, mediaCache, store };
+
+  const queue = createWriteQueue({
+    store,
+    sendEntry: (entry) => sendQueueEntry(services, entry),
+    // On a full disk the entries stay in memory and are still sent.
+    saveEntries: (entries) =>
+      writeQueue(userId, entries).catch(() => store.dispatch(showToast(describeReason('storage-full')))),
+  });
+
+  function handleConnectionChange(isOnline) {
+    if (isOnline === selectIsOnline(store.getState())) return;
+    store.dispatch(setOnline(isOnline));
+    if (isOnline) {
+      reconnectClient(client);
+      queue.resume();
+    }
+  }
+
+  const stopPersisting = persistProfileState(userId, store);
+  const stopWatching = watchConnection(handleConnectionChange);
+  queue.resume();
+
+  function closeSession() {
+    queue.stop();
+    stopWatching();
+    return stopPersisting();
+  }
+
+  return { ...services, writeQueue: queue, close: closeSession };
+}

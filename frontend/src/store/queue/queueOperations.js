@@ -1,0 +1,31 @@
+import { markAssignmentReviewed } from '../../api/assignmentService';
+import { createAttempt, requestScoring } from '../../api/attemptService';
+import { createComment } from '../../api/commentService';
+import { createMessage } from '../../api/messageService';
+import { updateUser } from '../../api/peopleService';
+
+async function sendAttempt(
+  { client, files, mediaStore, mediaCache },
+  { id, payload: { attempt, filePath, sizeBytes } },
+) {
+  await createAttempt(client, id, attempt);
+  // The uri is null on a repeat after the last step; the server's copy is then verified and nothing is uploaded.
+  const uri = await files.findUri(filePath);
+  await mediaStore.upload({ id, uri, sizeBytes, parentCollection: 'attempts', parentId: id }, 'audio');
+  await requestScoring(client, id);
+  if (uri) await mediaCache.adoptRecording(id, uri);
+}
+
+/** How each kind of queue entry is sent: `(session, entry) => Promise`. Each can be repeated after any failure. */
+const OPERATIONS_BY_KIND = {
+  attempt: sendAttempt,
+  attemptRetry: ({ client }, { payload }) => requestScoring(client, payload.attemptId),
+  comment: ({ client }, { id, payload }) => createComment(client, id, payload),
+  message: ({ client }, { id, payload }) => createMessage(client, id, payload),
+  review: ({ client }, { payload }) => markAssignmentReviewed(client, payload.assignmentId),
+  userUpdate: ({ client, userId }, { payload }) => updateUser(client, userId, payload),
+};
+
+export function sendQueueEntry(session, entry) {
+  return OPERATIONS_BY_KIND[entry.kind](session, entry);
+}

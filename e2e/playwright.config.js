@@ -1,0 +1,33 @@
+import { PORTS } from '@etudio/dev/addresses.js';
+import { ROOT_DIRECTORY } from '@etudio/dev/environment.js';
+import { defineConfig } from '@playwright/test';
+import { createLaunchOptions, PHONE_CONTEXT_OPTIONS } from './support/browser.js';
+
+export default defineConfig({
+  outputDir: process.env.ETUDIO_TEST_RESULTS ?? '../test-results',
+  globalSetup: './support/globalSetup.js',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: createLaunchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'tests', testMatch: '**/*.spec.js' },
+    { name: 'screenshots', testMatch: 'screenshots/*.screens.js', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testMatch: 'benchmarks/*.bench.js', timeout: 900_000, workers: 1 },
+  ],
+  webServer: {
+    command: 'node dev/scripts/startDev.js --ephemeral',
+    cwd: ROOT_DIRECTORY,
+    url: `http://localhost:${PORTS.metro}/status`,
+    reuseExistingServer: true,
+    timeout: 300_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+  },
+});

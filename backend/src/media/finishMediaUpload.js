@@ -44,7 +44,7 @@ export const finishMediaUpload = {
   async handler(context, { caller, input: { mediaId } }) {
     const media = await readRecord(context.db.doc(`media/${mediaId}`));
     if (!media) throw createIncompleteUploadRefusal(mediaId);
-    if (media.ownerId !== caller.id) throw createUnavailableRefusal(mediaId);
+    if (media.ownerId !== caller.id || media.kind === 'analysis') throw createUnavailableRefusal(mediaId);
 
     const verifiedMedia = media.state === 'verified' ? media : await verifyUpload(context, media);
     return { url: await createMediaUrl(context.storage, verifiedMedia) };

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { readRecord } from '@etudio/backend/src/core/firestoreRecords.js';
+import { assignPiece } from '@etudio/dev/fixtures/homework.js';
+import { uploadMedia } from '@etudio/dev/fixtures/media.js';
+import { createParent, createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
+import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
+import { pickAssignedContent } from '@etudio/domain';
+import { createTestContext } from './testContext.js';
+import { createTestMediaAdapters } from './testMedia.js';
+
+/** The catalog's shortest piece: 15 notes in bars 1-4. */
+export const SCALE_ID = 'd-major-scale-violin';
+
+async function createFamily(context, teacher) {
+  const parent = await createParent(context);
+  return { parent, student: await createStudent(context, { teacher, parents: [parent], timeZone: 'Asia/Tokyo' }) };
+}
+
+/** Returns a test context with a teacher, two of her families in Tokyo, and another teacher with no students. */
+export async function createTestStudio(adapters) {
+  const context = createTestContext({ ...createTestMediaAdapters(), ...adapters });
+  const [teacher, otherTeacher] = await Promise.all([createTeacher(context), createTeacher(context)]);
+  const [family, otherFamily] = await Promise.all([createFamily(context, teacher), createFamily(context, teacher)]);
+  return {
+    context,
+    teacher,
+    ...family,
+    otherTeacher,
+    otherStudent: otherFamily.student,
+    otherParent: otherFamily.parent,
+    assignScale: (goal) => assignPiece(context, { teacher, student: family.student, contentId: SCALE_ID, ...goal }),
+    readDocument: (documentPath) => readRecord(context.db.doc(documentPath)),
+    readAssignment: ({ id }) => readRecord(context.db.doc(`assignments/${id}`)),
+  };
+}
+
+/** Creates ready audio-only content of the studio's teacher and returns its record. */
+export async function createAudioOnlyContent({ context, teacher }, overrides) {
+  const id = randomUUID();
+  const bytes = synthesizePerformance(SCALE_ID);
+  const referenceMediaId = await uploadMedia(context, teacher, { bytes, kind: 'audio', parentId: id });
+  const fields = {
+    ...pickAssignedContent({ source: 'audioOnly', title: 'Long bows', feedbackEnabled: false, referenceMediaId }),
+    ownerId: teacher.id,
+    processing: 'ready',
+    sharedWithIds: [],
+    archived: false,
+    ...overrides,
+  };
+  await context.db.doc(`content/${id}`).set(fields);
+  return { id, ...fields };
+}

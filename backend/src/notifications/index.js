@@ -1,1 +1,3 @@
-export default { callables: {}, jobs: {}, functions: {} };
+import { registerDevice, unregisterDevice } from './deviceTokens.js';
+
+export default { callables: { registerDevice, unregisterDevice }, jobs: {}, functions: {} };

@@ -1,1 +1,3 @@
-export default {};
+import createNotifications from './createNotifications';
+
+export default { notifications: createNotifications() };

@@ -1,1 +1,3 @@
-export default [];
+import SubscriptionScreen from '../../screens/teacher/SubscriptionScreen';
+
+export default [{ name: 'Subscription', component: SubscriptionScreen, roles: ['teacher'] }];

@@ -1,1 +1,3 @@
+export * from './billingPeriods.js';
 export * from './entitlement.js';
+export * from './subscriptionStatus.js';

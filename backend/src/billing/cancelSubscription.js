@@ -1,0 +1,45 @@
+import { calculateCancellation, calculateSubscriptionStatus, isRenewingStatus } from '@etudio/domain';
+import { z } from 'zod';
+import { createRefusal } from '../core/errors.js';
+import { callStore } from './callStore.js';
+import { readPurchaseBinding, readSubscription, saveSubscription } from './subscriptionRecords.js';
+import { syncStorePurchase } from './syncStorePurchase.js';
+
+function cancelWebSubscription(context, teacherId) {
+  return context.db.runTransaction(async (transaction) => {
+    const now = context.getNow();
+    const subscription = await readSubscription(context, teacherId, transaction);
+    const status = calculateSubscriptionStatus(subscription, now);
+    if (!isRenewingStatus(status)) return;
+    // A past-due subscription has no paid days left.
+    const changes =
+      status === 'active'
+        ? calculateCancellation(subscription, now)
+        : { status: 'expired', periodEnd: Math.min(subscription.periodEnd, now) };
+    saveSubscription(context, transaction, { ...subscription, ...changes });
+  });
+}
+
+/** Asks Play first, because the teacher may have canceled or resumed the subscription there. */
+export async function cancelPlaySubscription(context, teacherId) {
+  const { source, purchaseId } = await readPurchaseBinding(context, teacherId);
+  const purchase = await syncStorePurchase(context, { source, purchaseId });
+  if (!isRenewingStatus(purchase?.status)) return;
+  await callStore(context, source, (store) => store.cancelPurchase(purchaseId));
+  await syncStorePurchase(context, { source, purchaseId });
+}
+
+export const cancelSubscription = {
+  roles: ['teacher'],
+  schema: z.strictObject({}),
+  async handler(context, { caller }) {
+    const subscription = await readSubscription(context, caller.id);
+    if (!subscription) throw createRefusal('not-found', 'no-subscription', `teacher ${caller.id} has no subscription`);
+    if (subscription.source === 'appStore') {
+      throw createRefusal('failed-precondition', 'cancel-in-app-store', 'the App Store has no cancellation API');
+    }
+    if (subscription.source === 'playStore') await cancelPlaySubscription(context, caller.id);
+    else await cancelWebSubscription(context, caller.id);
+    return readSubscription(context, caller.id);
+  },
+};

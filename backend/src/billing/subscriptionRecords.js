@@ -1,0 +1,22 @@
+import { readRecord } from '../core/firestoreRecords.js';
+
+export function readSubscription({ db }, teacherId, transaction) {
+  return readRecord(db.doc(`subscriptions/${teacherId}`), transaction);
+}
+
+export function saveSubscription({ db }, transaction, subscription) {
+  const { teacherId, source, plan, status, periodEnd, finalRenewalAt } = subscription;
+  transaction.set(db.doc(`subscriptions/${teacherId}`), {
+    teacherId,
+    source,
+    plan,
+    status,
+    periodEnd: new Date(periodEnd),
+    finalRenewalAt: finalRenewalAt ? new Date(finalRenewalAt) : null,
+  });
+}
+
+/** Reads `{ teacherId, accountToken, source, purchaseId, needsAcknowledgment, fetchedAt }`, or null. */
+export function readPurchaseBinding({ db }, teacherId, transaction) {
+  return readRecord(db.doc(`storePurchases/${teacherId}`), transaction);
+}

@@ -1,4 +1,4 @@
-import { hasEntitlement } from '@etudio/domain';
+import { hasEntitlement, PRODUCT_IDS_BY_PLAN } from '@etudio/domain';
 import { fetchRecord, watchQuery } from '../../api/documentService';
 import {
   cancelSubscription,
@@ -24,9 +24,15 @@ export default function createStoreBilling({ client, teacherId, storeModule, ope
     if (!storeModule) throw createAppError('purchase-unavailable', 'this build has no EtudioStore native module');
   }
 
+  async function fetchPrices() {
+    const { monthly, annual } = PRODUCT_IDS_BY_PLAN;
+    const pricesByProductId = await storeModule.getPrices([monthly, annual]);
+    return { monthly: pricesByProductId[monthly], annual: pricesByProductId[annual] };
+  }
+
   async function showPurchaseSheet(plan, accountToken) {
     try {
-      return await storeModule.purchase(plan, accountToken);
+      return await storeModule.purchase(PRODUCT_IDS_BY_PLAN[plan], accountToken);
     } catch (error) {
       throw createAppError(REASONS_BY_MODULE_CODE[error.code] ?? 'purchase-failed', error.message);
     }
@@ -48,7 +54,7 @@ export default function createStoreBilling({ client, teacherId, storeModule, ope
     async getPlan() {
       const [subscription, prices] = await Promise.all([
         refreshSubscription(client),
-        storeModule ? storeModule.getPrices().catch(() => null) : null,
+        storeModule ? fetchPrices().catch(() => null) : null,
       ]);
       return { subscription, prices };
     },

@@ -1,3 +1,3 @@
 export default function createFakeRecordingAdapters() {
-  return {};
+  return { getFreeDiskBytes: jest.fn(() => Infinity), openAppSettings: jest.fn() };
 }

@@ -1,0 +1,33 @@
+// The phone has one audio session, which one player or recorder holds at a time.
+import { setAudioModeAsync } from 'expo-audio';
+import { createAppError } from '../../utils/errors';
+import createObservableState from './createObservableState';
+
+// setAudioModeAsync resets every field that it is not given.
+export const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true, interruptionMode: 'doNotMix' };
+export const RECORDING_MODE = { ...PLAYBACK_MODE, allowsRecording: true };
+
+export const audioSuspension = createObservableState({ isSuspended: false });
+
+let interruptHolder = null;
+
+/** Stops the current holder and sets `mode`. `onInterrupt` is called when the caller loses the session. */
+export async function acquireAudioSession(mode, onInterrupt) {
+  if (audioSuspension.getState().isSuspended) throw createAppError('audio-suspended', 'the audio session is suspended');
+  const interruptPreviousHolder = interruptHolder;
+  interruptHolder = onInterrupt;
+  if (interruptPreviousHolder !== onInterrupt) await interruptPreviousHolder?.();
+  if (interruptHolder === onInterrupt) await setAudioModeAsync(mode);
+}
+
+export function releaseAudioSession(onInterrupt) {
+  if (interruptHolder === onInterrupt) interruptHolder = null;
+}
+
+/** Stops the current holder and refuses new ones, until the returned function is called. */
+export function suspendAudioSession() {
+  audioSuspension.update({ isSuspended: true });
+  interruptHolder?.();
+  interruptHolder = null;
+  return () => audioSuspension.update({ isSuspended: false });
+}

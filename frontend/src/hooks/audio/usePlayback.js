@@ -1,0 +1,34 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { selectIsOnline } from '../../store/connectionSlice';
+import { createAppError } from '../../utils/errors';
+import useSession from '../useSession';
+import createPlayback from './createPlayback';
+import useIsScreenVisible from './useIsScreenVisible';
+import useWakeLock from './useWakeLock';
+
+async function getAudioUri({ mediaCache, store }, mediaId) {
+  try {
+    return await mediaCache.getUri(mediaId);
+  } catch (error) {
+    throw selectIsOnline(store.getState()) ? error : createAppError('audio-not-cached', error.message);
+  }
+}
+
+/**
+ * Plays `mediaId`, downloaded at the first `play`, or a local `uri`, at `rate` with its pitch kept. It stops when
+ * another sound starts or the screen is hidden.
+ */
+export default function usePlayback({ mediaId, uri, rate = 1 }) {
+  const session = useSession();
+  const isVisible = useIsScreenVisible();
+  const playback = useMemo(() => createPlayback(() => uri ?? getAudioUri(session, mediaId)), [mediaId, session, uri]);
+  const { phase, positionSec, error } = useSyncExternalStore(playback.subscribe, playback.getState);
+  const isActive = phase !== 'idle';
+
+  useWakeLock(isActive);
+  useEffect(() => playback.setRate(rate), [playback, rate]);
+  useEffect(() => playback.pause, [playback, isVisible]);
+
+  const { play, pause, seek } = playback;
+  return { isActive, isLoading: phase === 'loading', positionSec, error, play, pause, seek };
+}

@@ -1,0 +1,34 @@
+import { alignAttemptTimes } from '@etudio/domain';
+import { useEffect, useMemo } from 'react';
+import usePlayback from '../audio/usePlayback';
+import useRecentAttempts from './useRecentAttempts';
+
+/**
+ * The Practice screen's two playbacks: the reference at `tempoPct`, looped within `timeRange` when there is one, and the
+ * last try. `referenceTimeSec` is where either one is in the music, or null.
+ */
+export default function useListening(piece, { tempoPct, timeRange }) {
+  const [lastAttempt = piece.assignment?.latestAttempt] = useRecentAttempts(piece);
+  const alignment = useMemo(() => lastAttempt && alignAttemptTimes(lastAttempt), [lastAttempt]);
+  const reference = usePlayback({ mediaId: piece.content.referenceMediaId, rate: tempoPct / 100 });
+  const lastTry = usePlayback({ mediaId: lastAttempt?.audioMediaId });
+  const { startSec = 0, endSec } = timeRange ?? {};
+
+  useEffect(() => reference.pause, [reference.pause, startSec, endSec]);
+
+  function getReferenceTime() {
+    if (reference.isActive) return reference.positionSec;
+    return lastTry.isActive && alignment ? alignment.toReferenceTime(lastTry.positionSec) : null;
+  }
+
+  return {
+    isReferencePlaying: reference.isActive,
+    isLastTryPlaying: lastTry.isActive,
+    hasLastTry: Boolean(lastAttempt),
+    referenceTimeSec: getReferenceTime(),
+    error: reference.error ?? lastTry.error,
+    toggleReference: () =>
+      reference.isActive ? reference.pause() : reference.play({ startSec, endSec, isLooping: Boolean(timeRange) }),
+    toggleLastTry: () => (lastTry.isActive ? lastTry.pause() : lastTry.play({ startSec: 0 })),
+  };
+}

@@ -1,0 +1,27 @@
+import { LIBRARY_PRACTICE_GOAL } from '@etudio/domain';
+import { queryAssignment } from '../../api/assignmentService';
+import useContent from '../library/useContent';
+import useLiveQuery from '../useLiveQuery';
+
+const createAssignedPiece = (assignment) => ({
+  assignment,
+  content: assignment.content,
+  contentId: assignment.contentId,
+  goal: assignment,
+});
+
+const createLibraryPiece = (content) => ({
+  assignment: null,
+  content,
+  contentId: content.id,
+  goal: LIBRARY_PRACTICE_GOAL,
+});
+
+/** Returns the query of `{ assignment, content, contentId, goal }`, for an assignment or else a library piece. */
+export default function usePracticePiece({ assignmentId, contentId }) {
+  const assignmentQuery = useLiveQuery(assignmentId && queryAssignment(assignmentId));
+  const contentQuery = useContent(assignmentId ? null : contentId);
+  if (assignmentId)
+    return { ...assignmentQuery, data: assignmentQuery.data && createAssignedPiece(assignmentQuery.data) };
+  return { ...contentQuery, data: contentQuery.data && createLibraryPiece(contentQuery.data) };
+}

@@ -1,1 +1,4 @@
-export default {};
+import { WebView } from 'react-native-webview';
+import createWebRtcLiveAudio from './createWebRtcLiveAudio';
+
+export default { LiveAudio: createWebRtcLiveAudio(WebView) };

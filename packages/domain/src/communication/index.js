@@ -1,1 +1,2 @@
-export {};
+export * from './liveSessions.js';
+export * from './threads.js';

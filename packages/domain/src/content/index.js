@@ -1,1 +1,4 @@
-export {};
+export * from './contentAccess.js';
+export * from './contentSchemas.js';
+export * from './librarySearch.js';
+export * from './normalizeForSearch.js';

@@ -1,0 +1,3 @@
+export async function countContentFiles({ db }, contentId) {
+  return (await db.collection('media').where('parentId', '==', contentId).get()).size;
+}

@@ -16,6 +16,8 @@ const ICONS_BY_KIND = {
   attempt: 'mic-outline',
   attemptRetry: 'refresh-outline',
   comment: 'chatbox-ellipses-outline',
+  content: 'mic-outline',
+  contentUpdate: 'create-outline',
   message: 'chatbubbles-outline',
   review: 'checkmark-done-outline',
   userUpdate: 'person-outline',

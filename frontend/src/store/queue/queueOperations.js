@@ -1,6 +1,7 @@
 import { markAssignmentReviewed } from '../../api/assignmentService';
 import { createAttempt, requestScoring } from '../../api/attemptService';
 import { createComment } from '../../api/commentService';
+import { createContent, updateContent } from '../../api/contentService';
 import { createMessage } from '../../api/messageService';
 import { updateUser } from '../../api/peopleService';
 
@@ -16,11 +17,22 @@ async function sendAttempt(
   if (uri) await mediaCache.adoptRecording(id, uri);
 }
 
+async function sendAudioOnlyContent({ client, files, mediaStore, mediaCache }, { id: contentId, payload }) {
+  const { title, instrument, level, referenceMediaId, filePath, sizeBytes } = payload;
+  const uri = await files.findUri(filePath);
+  const file = { id: referenceMediaId, uri, sizeBytes, parentCollection: 'content', parentId: contentId };
+  await mediaStore.upload(file, 'audio');
+  await createContent(client, { contentId, source: 'audioOnly', title, instrument, level, referenceMediaId });
+  if (uri) await mediaCache.adoptRecording(referenceMediaId, uri);
+}
+
 /** How each kind of queue entry is sent: `(session, entry) => Promise`. Each can be repeated after any failure. */
 const OPERATIONS_BY_KIND = {
   attempt: sendAttempt,
   attemptRetry: ({ client }, { payload }) => requestScoring(client, payload.attemptId),
   comment: ({ client }, { id, payload }) => createComment(client, id, payload),
+  content: sendAudioOnlyContent,
+  contentUpdate: ({ client }, { payload }) => updateContent(client, payload),
   message: ({ client }, { id, payload }) => createMessage(client, id, payload),
   review: ({ client }, { payload }) => markAssignmentReviewed(client, payload.assignmentId),
   userUpdate: ({ client, userId }, { payload }) => updateUser(client, userId, payload),

@@ -16,5 +16,5 @@ export async function queueRecording({ userId, files, writeQueue }, { uri, title
 /** Removes a queue entry, and its recording when it has one. */
 export async function discardQueuedWrite({ files, writeQueue }, entry) {
   await writeQueue.discardEntry(entry.id);
-  if (entry.kind === 'attempt') await deletePath(files, entry.payload.filePath);
+  if (entry.payload.filePath) await deletePath(files, entry.payload.filePath);
 }

@@ -1,0 +1,16 @@
+import { contentEditFormSchema } from '@etudio/domain';
+import { useTranslation } from 'react-i18next';
+import useSubmittableForm from '../accounts/useSubmittableForm';
+import useCloseForm from '../useCloseForm';
+import useSession from '../useSession';
+
+export default function useContentEditForm({ id: contentId, title, instrument, level, bpm }) {
+  const { t } = useTranslation('library');
+  const { writeQueue } = useSession();
+  const closeForm = useCloseForm();
+  const defaultValues = { title, instrument, level, bpm: String(bpm ?? '') };
+  return useSubmittableForm(contentEditFormSchema, defaultValues, async (details) => {
+    await writeQueue.enqueue({ kind: 'contentUpdate', orderKey: contentId, payload: { ...details, contentId } });
+    closeForm(t('edit.saved'));
+  });
+}

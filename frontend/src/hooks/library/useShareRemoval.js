@@ -1,0 +1,9 @@
+import { unshareContent } from '../../api/contentService';
+import useConfirmedAction from '../accounts/useConfirmedAction';
+import useSession from '../useSession';
+
+/** Returns the confirmed action that ends a lesson share. */
+export default function useShareRemoval({ contentId, toTeacherId }) {
+  const { client } = useSession();
+  return useConfirmedAction(() => unshareContent(client, { contentId, teacherId: toTeacherId }));
+}

@@ -1,37 +1,65 @@
 import {
+  EmailAuthProvider,
   getReactNativePersistence,
   onAuthStateChanged,
+  reauthenticateWithCredential,
+  reload,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   updateCurrentUser,
 } from 'firebase/auth';
+import { SLOW_CALL_TIMEOUT_MS } from '../config/timeouts';
 import { createAppError } from '../utils/errors';
 
 export function createAuthPersistence(storage) {
   return getReactNativePersistence(storage);
 }
 
-/** Moves a user who signed in on the guest client to their own client, and returns the profile `{ userId, role }`. */
-async function transferToOwnClient(getClient, user) {
+/** On a phone, Firebase Auth waits 60 seconds for an answer and has no option to wait less. */
+function rejectWhenSlow(promise) {
+  return new Promise((resolve, reject) => {
+    const timeoutError = createAppError('slow', `Firebase Auth did not answer in ${SLOW_CALL_TIMEOUT_MS} ms`);
+    const timer = setTimeout(() => reject(timeoutError), SLOW_CALL_TIMEOUT_MS);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Runs `signIn(auth)` on the guest client, because the user's id is not known yet, then moves the user to their own. */
+async function signInToOwnClient(getClient, signIn) {
+  const guestAuth = getClient(null).auth;
+  const { user } = await signIn(guestAuth);
   try {
     const { claims } = await user.getIdTokenResult();
     if (!claims.role) throw createAppError('no-role', `user ${user.uid} has no role claim`);
     await updateCurrentUser(getClient(user.uid).auth, user);
-    return { userId: user.uid, role: claims.role };
+    return { userId: user.uid, role: claims.role, email: user.email };
   } finally {
-    await signOut(getClient(null).auth);
+    await signOut(guestAuth);
   }
 }
 
-export async function signInWithPassword(getClient, { email, password }) {
-  const { user } = await signInWithEmailAndPassword(getClient(null).auth, email, password);
-  return transferToOwnClient(getClient, user);
+/** Resolves with the profile `{ userId, role, email }`. */
+export function signInWithPassword(getClient, { email, password }) {
+  return rejectWhenSlow(signInToOwnClient(getClient, (auth) => signInWithEmailAndPassword(auth, email, password)));
 }
 
-export async function signInWithToken(getClient, customToken) {
-  const { user } = await signInWithCustomToken(getClient(null).auth, customToken);
-  return transferToOwnClient(getClient, user);
+/** Resolves with the profile `{ userId, role, email }`, where a child's `email` is null. */
+export function signInWithToken(getClient, customToken) {
+  return rejectWhenSlow(signInToOwnClient(getClient, (auth) => signInWithCustomToken(auth, customToken)));
+}
+
+/** Signs the client's user in again, which the server requires shortly before a deletion. */
+export function confirmPassword({ auth: { currentUser } }, password) {
+  const credential = EmailAuthProvider.credential(currentUser.email, password);
+  return rejectWhenSlow(reauthenticateWithCredential(currentUser, credential));
+}
+
+/** Asks the server about the client's credentials now. The SDK signs the client out when they were revoked. */
+export async function checkCredentials({ auth }) {
+  await auth.authStateReady();
+  // After a network failure, the next token refresh makes the same check.
+  if (auth.currentUser) await reload(auth.currentUser).catch(() => null);
 }
 
 export function signOutClient(client) {

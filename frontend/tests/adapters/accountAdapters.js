@@ -1,3 +1,16 @@
+export function createFakeSecureStorage() {
+  const valuesByKey = new Map();
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => valuesByKey.set(key, value),
+    removeItem: async (key) => valuesByKey.delete(key),
+  };
+}
+
 export default function createFakeAccountAdapters() {
-  return {};
+  return {
+    getClient: () => ({}),
+    secureStorage: createFakeSecureStorage(),
+    watchAppLinks: jest.fn(() => jest.fn()),
+  };
 }

@@ -1,0 +1,3 @@
+import { watchAppLinks } from './appLinks';
+
+export default { watchAppLinks };

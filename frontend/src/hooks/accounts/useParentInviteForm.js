@@ -1,0 +1,20 @@
+import { emailEntrySchema } from '@etudio/domain';
+import { useTranslation } from 'react-i18next';
+import { requestParentInvite } from '../../api/familyService';
+import useSession from '../useSession';
+import useToast from '../useToast';
+import useRequestId from './useRequestId';
+import useSubmittableForm from './useSubmittableForm';
+
+export default function useParentInviteForm(studentId, onDone) {
+  const { t } = useTranslation('accounts');
+  const { client } = useSession();
+  const showToast = useToast();
+  const getRequestId = useRequestId();
+
+  return useSubmittableForm(emailEntrySchema, { email: '' }, async ({ email }) => {
+    await requestParentInvite(client, { requestId: getRequestId(email), studentId, email });
+    showToast(t('family.approvalRequested'));
+    onDone();
+  });
+}

@@ -1,7 +1,7 @@
 import { suggestTempoStep } from '@etudio/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useRecentAttempts from '../../hooks/practice/useRecentAttempts';
+import usePieceAttempts from '../../hooks/practice/usePieceAttempts';
 import PillButton from '../ui/PillButton';
 import Row from '../ui/Row';
 
@@ -11,7 +11,7 @@ const REPEAT_LABEL_KEYS = { scored: 'result.tryAgain', unscored: 'result.recordA
 export default function ResultActions({ attempt, piece, onRetry, onPractice }) {
   const { t } = useTranslation('practice');
   const navigation = useNavigation();
-  const tempoStep = suggestTempoStep(attempt, useRecentAttempts(piece), piece.goal);
+  const tempoStep = suggestTempoStep(attempt, usePieceAttempts(piece), piece.goal);
 
   function chooseMainAction() {
     if (onRetry) return { icon: 'refresh', label: t('actions.retry'), onPress: onRetry };

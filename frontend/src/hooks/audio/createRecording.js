@@ -26,6 +26,7 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
   const state = createObservableState(IDLE_STATE);
   let timers = [];
   let startPromise = null;
+  let stopPromise = null;
 
   const interrupt = () => stop('interrupted');
 
@@ -75,10 +76,8 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     await startPromise;
   }
 
-  async function stop(stopReason) {
-    await startPromise;
-    const { phase, elapsedSec } = state.getState();
-    if (phase !== 'recording') return;
+  async function stopRecorder(stopReason) {
+    const { elapsedSec } = state.getState();
     timers.forEach(clearInterval);
     state.update({ phase: 'saving', level: 0 });
     try {
@@ -88,6 +87,12 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     } catch (error) {
       resetState(error);
     }
+  }
+
+  async function stop(stopReason) {
+    await startPromise;
+    if (state.getState().phase === 'recording') stopPromise = stopRecorder(stopReason);
+    await stopPromise;
   }
 
   return { getState: state.getState, subscribe: state.subscribe, start, stop, interrupt };

@@ -27,7 +27,7 @@ export default function usePlayback({ mediaId, uri, rate = 1 }) {
 
   useWakeLock(isActive);
   useEffect(() => playback.setRate(rate), [playback, rate]);
-  useEffect(() => playback.pause, [playback, isVisible]);
+  useEffect(() => (isVisible ? playback.pause : undefined), [playback, isVisible]);
 
   const { play, pause, seek } = playback;
   return { isActive, isLoading: phase === 'loading', positionSec, error, play, pause, seek };

@@ -20,7 +20,7 @@ const MIN_DURATION_SEC = 0.3;
  * canceled. `stopReason` is null after `stop`, or else a key of `stopReasons` in the locale file.
  * Going back ends the recording instead of closing the screen; `onLeave` then receives that navigation action.
  */
-export default function useRecorder({ onFinish, onLeave, leadInSec = 0 }) {
+export default function useRecorder({ onFinish, onLeave, leadInSec = 0, hasStopToast = true }) {
   const { t } = useTranslation('practice');
   const { files, getFreeDiskBytes } = useAdapters();
   const showToast = useToast();
@@ -29,7 +29,7 @@ export default function useRecorder({ onFinish, onLeave, leadInSec = 0 }) {
   const handleStop = useLatestCallback(async ({ uri, durationSec, stopReason }) => {
     if (stopReason === 'canceled' || durationSec < leadInSec + MIN_DURATION_SEC) return files.deleteFile(uri);
     impactAsync();
-    if (stopReason) showToast(t(`stopReasons.${stopReason}`));
+    if (stopReason && hasStopToast) showToast(t(`stopReasons.${stopReason}`));
     return onFinish({ uri, durationSec, stopReason });
   });
 
@@ -42,12 +42,7 @@ export default function useRecorder({ onFinish, onLeave, leadInSec = 0 }) {
   const isActive = state.phase !== 'idle';
 
   useWakeLock(isActive);
-  useEffect(
-    () => () => {
-      recording.interrupt();
-    },
-    [recording, isVisible],
-  );
+  useEffect(() => (isVisible ? recording.interrupt : undefined), [recording, isVisible]);
   // Unmounting releases the recorder, and Android then leaves the file without its index.
   usePreventRemove(isActive, async ({ data }) => {
     await recording.stop('screen-closed');

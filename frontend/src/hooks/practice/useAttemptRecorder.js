@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { queueRecording } from '../../store/queue/queuedRecordings';
 import useMicrophonePermission from '../audio/useMicrophonePermission';
 import useRecorder from '../audio/useRecorder';
 import useSession from '../useSession';
+import useToast from '../useToast';
 
 /**
  * Records an attempt on `piece` and queues it. The recorder also runs through the count-in, so that an early first note
  * is whole; a recording that ends within it is dropped. `retrySave` is set while a recording could not be stored.
  */
 export default function useAttemptRecorder({ assignment, content, contentId }, { tempoPct, passage, countInSec }) {
+  const { t } = useTranslation('practice');
+  const showToast = useToast();
   const session = useSession();
   const navigation = useNavigation();
   const microphone = useMicrophonePermission();
@@ -24,7 +28,10 @@ export default function useAttemptRecorder({ assignment, content, contentId }, {
   }
 
   function showResult(attemptId, stopReason = null) {
-    if (attemptId && navigation.isFocused()) navigation.navigate('Result', { attemptId, stopReason });
+    if (!attemptId) return;
+    const isOnScreen = navigation.isFocused() && stopReason !== 'screen-closed';
+    if (isOnScreen) navigation.navigate('Result', { attemptId, stopReason });
+    else showToast(t('stopReasons.screen-closed'));
   }
 
   async function handleFinish({ uri, durationSec, stopReason }) {
@@ -39,11 +46,12 @@ export default function useAttemptRecorder({ assignment, content, contentId }, {
       recordedAt: Date.now(),
     };
     const attemptId = await saveRecording({ uri, title: content.title, attempt });
-    if (stopReason !== 'screen-closed') showResult(attemptId, stopReason);
+    showResult(attemptId, stopReason);
   }
 
   const recorder = useRecorder({
     leadInSec: countInSec,
+    hasStopToast: false,
     onFinish: handleFinish,
     onLeave: (action) => isSavedRef.current && navigation.dispatch(action),
   });

@@ -1,9 +1,8 @@
 import { canRetryScoring } from '@etudio/domain';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { queryAttempt } from '../../api/attemptService';
 import { selectIsOnline } from '../../store/connectionSlice';
-import useLiveQuery from '../useLiveQuery';
+import { useAttempt } from '../homework/homeworkQueries';
 import useQueuedWrites from '../useQueuedWrites';
 import useSession from '../useSession';
 import useQueuedAttempts from './useQueuedAttempts';
@@ -27,7 +26,7 @@ export default function useAttemptResult(attemptId) {
     ({ payload, state }) => payload.attemptId === attemptId && state === 'waiting',
   );
   // The rules deny reading a document that does not exist, so the listener starts once the queue has sent it.
-  const query = useLiveQuery(!queuedAttempt && queryAttempt(attemptId));
+  const query = useAttempt(queuedAttempt ? null : attemptId);
   // This covers the time from then until the listener reports that scoring has started.
   const [sentAttempt] = useState(queuedAttempt && { ...queuedAttempt, state: 'scoring' });
   const isListenerBehind = sentAttempt && !query.error && (query.data?.state ?? 'uploading') === 'uploading';

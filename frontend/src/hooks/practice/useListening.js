@@ -1,14 +1,14 @@
 import { alignAttemptTimes } from '@etudio/domain';
 import { useEffect, useMemo } from 'react';
 import usePlayback from '../audio/usePlayback';
-import useRecentAttempts from './useRecentAttempts';
+import usePieceAttempts from './usePieceAttempts';
 
 /**
  * The Practice screen's two playbacks: the reference at `tempoPct`, looped within `timeRange` when there is one, and the
  * last try. `referenceTimeSec` is where either one is in the music, or null.
  */
 export default function useListening(piece, { tempoPct, timeRange }) {
-  const [lastAttempt = piece.assignment?.latestAttempt] = useRecentAttempts(piece);
+  const [lastAttempt = piece.assignment?.latestAttempt] = usePieceAttempts(piece);
   const alignment = useMemo(() => lastAttempt && alignAttemptTimes(lastAttempt), [lastAttempt]);
   const reference = usePlayback({ mediaId: piece.content.referenceMediaId, rate: tempoPct / 100 });
   const lastTry = usePlayback({ mediaId: lastAttempt?.audioMediaId });

@@ -1,7 +1,6 @@
 import { LIBRARY_PRACTICE_GOAL } from '@etudio/domain';
-import { queryAssignment } from '../../api/assignmentService';
+import { useAssignment } from '../homework/homeworkQueries';
 import useContent from '../library/useContent';
-import useLiveQuery from '../useLiveQuery';
 
 const createAssignedPiece = (assignment) => ({
   assignment,
@@ -19,7 +18,7 @@ const createLibraryPiece = (content) => ({
 
 /** Returns the query of `{ assignment, content, contentId, goal }`, for an assignment or else a library piece. */
 export default function usePracticePiece({ assignmentId, contentId }) {
-  const assignmentQuery = useLiveQuery(assignmentId && queryAssignment(assignmentId));
+  const assignmentQuery = useAssignment(assignmentId);
   const contentQuery = useContent(assignmentId ? null : contentId);
   if (assignmentId)
     return { ...assignmentQuery, data: assignmentQuery.data && createAssignedPiece(assignmentQuery.data) };

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import PendingScreen from '../../components/practice/PendingScreen';
 import PracticeView from '../../components/practice/PracticeView';
+import RecordScreen from '../../components/ui/RecordScreen';
 import usePracticePiece from '../../hooks/practice/usePracticePiece';
 
 export default function PracticeScreen({ route }) {
   const { t } = useTranslation('practice');
   const { assignmentId, contentId } = route.params;
   const pieceQuery = usePracticePiece({ assignmentId, contentId });
-  if (!pieceQuery.data) return <PendingScreen title={t('title')} query={pieceQuery} />;
-  return <PracticeView key={assignmentId ?? contentId} piece={pieceQuery.data} />;
+  return (
+    <RecordScreen title={t('title')} query={pieceQuery}>
+      {(piece) => <PracticeView key={assignmentId ?? contentId} piece={piece} />}
+    </RecordScreen>
+  );
 }

@@ -14,7 +14,7 @@ function sortByInput(points) {
 }
 
 /**
- * Returns `{ toReferenceTime, toAttemptTime, firstNoteSec }`, which convert seconds between an attempt's recording and
+ * Returns `{ toReferenceTime, toAttemptTime }`, which convert seconds between an attempt's recording and
  * its reference through the notes that both have. It is null for an attempt without such notes.
  */
 export function alignAttemptTimes({ noteMarks, tempoPct }) {
@@ -25,7 +25,6 @@ export function alignAttemptTimes({ noteMarks, tempoPct }) {
   const referencePoints = sortByInput(marks.map((mark) => [mark.referenceTimeSec, mark.attemptTimeSec]));
   const [firstNoteSec] = attemptPoints[0];
   return {
-    firstNoteSec,
     toReferenceTime: (timeSec) => interpolateTime(attemptPoints, Math.max(firstNoteSec, timeSec), tempoPct / 100),
     toAttemptTime: (timeSec) => Math.max(0, interpolateTime(referencePoints, timeSec, 100 / tempoPct)),
   };

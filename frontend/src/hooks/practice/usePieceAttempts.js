@@ -6,7 +6,7 @@ import useQueuedAttempts from './useQueuedAttempts';
 const RECENT_ATTEMPT_COUNT = 5;
 
 /** Returns the student's own last few attempts on a piece, sent or not, newest first. */
-export default function useRecentAttempts({ assignment, contentId }) {
+export default function usePieceAttempts({ assignment, contentId }) {
   const session = useSession();
   const assignmentId = assignment?.id ?? null;
   const history = queryAttemptHistory(session, { studentId: session.userId, assignmentId });

@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readRecord } from '@etudio/backend/src/core/firestoreRecords.js';
 import { assignPiece } from '@etudio/dev/fixtures/homework.js';
-import { uploadMedia } from '@etudio/dev/fixtures/media.js';
 import { createParent, createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
-import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
-import { pickAssignedContent } from '@etudio/domain';
 import { createTestContext } from './testContext.js';
 import { createTestMediaAdapters } from './testMedia.js';
 
@@ -32,21 +28,4 @@ export async function createTestStudio(adapters) {
     readDocument: (documentPath) => readRecord(context.db.doc(documentPath)),
     readAssignment: ({ id }) => readRecord(context.db.doc(`assignments/${id}`)),
   };
-}
-
-/** Creates ready audio-only content of the studio's teacher and returns its record. */
-export async function createAudioOnlyContent({ context, teacher }, overrides) {
-  const id = randomUUID();
-  const bytes = synthesizePerformance(SCALE_ID);
-  const referenceMediaId = await uploadMedia(context, teacher, { bytes, kind: 'audio', parentId: id });
-  const fields = {
-    ...pickAssignedContent({ source: 'audioOnly', title: 'Long bows', feedbackEnabled: false, referenceMediaId }),
-    ownerId: teacher.id,
-    processing: 'ready',
-    sharedWithIds: [],
-    archived: false,
-    ...overrides,
-  };
-  await context.db.doc(`content/${id}`).set(fields);
-  return { id, ...fields };
 }

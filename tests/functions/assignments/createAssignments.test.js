@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
+import { createAudioOnlyContent, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
 import { DEFAULT_GOAL, importPiece } from '@etudio/dev/fixtures/homework.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { assertFields } from '../../support/assertFields.js';
 import { assertRefused } from '../../support/testContext.js';
-import { createAudioOnlyContent, createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
 
-const studio = await createTestStudio();
-const { context, teacher, otherTeacher, student, otherStudent, readAssignment } = studio;
+const { context, teacher, otherTeacher, student, otherStudent, readAssignment } = await createTestStudio();
 await importPiece(context, SCALE_ID);
 
 async function createAssignments(overrides, user = teacher) {
@@ -53,7 +53,8 @@ test('stores a range of all the bars as the whole piece', async () => {
 });
 
 test("assigns a colleague's shared lesson", async () => {
-  const content = await createAudioOnlyContent(studio, { ownerId: otherTeacher.id, sharedWithIds: [teacher.id] });
+  const content = await createAudioOnlyContent(context, { teacher: otherTeacher });
+  await shareWithTeacher(context, { content, owner: otherTeacher, colleague: teacher });
 
   const [assignment] = await createAssignments({ contentId: content.id });
 
@@ -76,7 +77,8 @@ const REFUSED_CONTENT = [
 
 for (const [description, fields, expectedReason] of REFUSED_CONTENT) {
   test(`refuses ${description}`, async () => {
-    const content = await createAudioOnlyContent(studio, fields);
+    const content = await createAudioOnlyContent(context, { teacher });
+    await context.db.doc(`content/${content.id}`).update(fields);
 
     await assertRefused(createAssignments({ contentId: content.id }), expectedReason);
   });

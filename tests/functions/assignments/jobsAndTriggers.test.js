@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { markOverdueAssignments } from '@etudio/backend/src/assignments/dueDateJobs.js';
 import { refreshAssignedContent } from '@etudio/backend/src/assignments/refreshAssignedContent.js';
+import { createAudioOnlyContent } from '@etudio/dev/fixtures/content.js';
 import { addComment, submitAttempt } from '@etudio/dev/fixtures/homework.js';
 import { assertFields } from '../../support/assertFields.js';
 import { TEST_NOW } from '../../support/testContext.js';
-import { createAudioOnlyContent, createTestStudio } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 
-const studio = await createTestStudio();
-const { context, assignScale, readAssignment } = studio;
+const { context, teacher, assignScale, readAssignment } = await createTestStudio();
 
 test('marks an assignment overdue after its due time', async () => {
   const assignment = await assignScale();
@@ -47,7 +47,7 @@ test('keeps the newest comment on the assignment when comments arrive out of ord
 });
 
 test("carries a new title into the assignment's copy of the content", async () => {
-  const content = await createAudioOnlyContent(studio);
+  const content = await createAudioOnlyContent(context, { teacher });
   const assignment = await assignScale({ contentId: content.id });
   await context.db.doc(`content/${content.id}`).update({ title: 'Slow bows' });
 

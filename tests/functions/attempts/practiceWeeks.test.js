@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { processAttempt } from '@etudio/backend/src/attempts/processAttempt.js';
+import { createAudioOnlyContent } from '@etudio/dev/fixtures/content.js';
 import { getAssignmentKeys, submitAttempt, uploadAttempt } from '@etudio/dev/fixtures/homework.js';
 import { createStudent } from '@etudio/dev/fixtures/people.js';
 import { assertFields } from '../../support/assertFields.js';
 import { TEST_NOW } from '../../support/testContext.js';
-import { createAudioOnlyContent, createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
 import { encodeTone } from '../media/sampleFiles.js';
 
 const FIVE_SECOND_AUDIO = encodeTone('m4a');
 
-const studio = await createTestStudio();
-const { context, teacher, assignScale, readDocument } = studio;
-const content = await createAudioOnlyContent(studio);
+const { context, teacher, assignScale, readDocument } = await createTestStudio();
+const content = await createAudioOnlyContent(context, { teacher });
 
 /** Records one attempt at each of `recordingTimes` as a new student, and returns the week of 11 January and the link. */
 async function practiceAt(timeZone, recordingTimes) {
@@ -56,9 +56,11 @@ test('keeps lastPracticedAt when an older recording arrives', async () => {
 });
 
 test('records library practice in a week that has no teacher', async () => {
-  await submitAttempt(context, { student: studio.student, contentId: SCALE_ID });
+  const student = await createStudent(context, { teacher, timeZone: 'UTC' });
 
-  assertFields(await readDocument(`practiceWeeks/${studio.student.id}_self_2027-01-11`), {
+  await submitAttempt(context, { student, contentId: SCALE_ID });
+
+  assertFields(await readDocument(`practiceWeeks/${student.id}_self_2027-01-11`), {
     teacherId: null,
     goalDays: 5,
   });

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
+import { createAudioOnlyContent } from '@etudio/dev/fixtures/content.js';
 import { submitAttempt } from '@etudio/dev/fixtures/homework.js';
 import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
 import { assertFields } from '../../support/assertFields.js';
-import { createAudioOnlyContent, createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
 import { encodeTone } from '../media/sampleFiles.js';
 
-const studio = await createTestStudio();
-const { context, teacher, student, assignScale, readAssignment } = studio;
+const { context, teacher, student, assignScale, readAssignment } = await createTestStudio();
 
 test('scores a first attempt and sets its assignment in progress', async () => {
   const assignment = await assignScale();
@@ -67,7 +67,7 @@ for (const [recordedAt, submittedLate] of [
 }
 
 test('stores an attempt on audio-only content unscored, and counts it', async () => {
-  const content = await createAudioOnlyContent(studio);
+  const content = await createAudioOnlyContent(context, { teacher });
   const assignment = await assignScale({ contentId: content.id, minAttempts: 1 });
 
   const attempt = await submitAttempt(context, { assignment, audio: encodeTone('m4a') });

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { copyMedia, deleteMediaOfParent, storeServerMedia } from '@etudio/backend/src/media/mediaFiles.js';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
+import { createAudioOnlyContent, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
 import { assignPiece, getAssignmentKeys, uploadAttempt } from '@etudio/dev/fixtures/homework.js';
 import { createTeacher, linkTeacher } from '@etudio/dev/fixtures/people.js';
 import { assertRefused } from '../../support/testContext.js';
-import { createAudioOnlyContent, createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
 import { encodeTone } from './sampleFiles.js';
 
 const studio = await createTestStudio();
@@ -13,7 +14,8 @@ const { context, teacher, otherTeacher, student, readDocument } = studio;
 const colleague = await createTeacher(context);
 await linkTeacher(context, { teacher: otherTeacher, student });
 
-const upload = await createAudioOnlyContent(studio, { sharedWithIds: [colleague.id] });
+const upload = await createAudioOnlyContent(context, { teacher });
+await shareWithTeacher(context, { content: upload, owner: teacher, colleague });
 const assignment = await assignPiece(context, { teacher, student, contentId: upload.id });
 const recordingId = await uploadAttempt(context, { ...getAssignmentKeys(assignment), audio: encodeTone('m4a') });
 
@@ -70,7 +72,7 @@ test('gives the owner no URL for an analysis', async () => {
 });
 
 test('keeps a copy readable after the original is deleted', async () => {
-  const original = await createAudioOnlyContent(studio);
+  const original = await createAudioOnlyContent(context, { teacher });
   const copyId = await copyMedia(context, original.referenceMediaId, { ownerId: colleague.id, parentId: 'copy-1' });
 
   await deleteMediaOfParent(context, 'content', original.id);

@@ -3,9 +3,8 @@ import { useTheme } from 'react-native-paper';
 import Svg, { G, Path, Text } from 'react-native-svg';
 import { SYMBOL_ROW_HEIGHT } from './markPlacement';
 import { getMarkColor } from './markStyles';
+import SystemLabels from './SystemLabels';
 
-// Labels were spaced for Times, which is narrower than the system font.
-const LABEL_SCALE = 0.88;
 const BAR_NUMBER_SIZE = 11;
 
 /** One system of an engraving, with its notes in the colors of their marks. */
@@ -40,19 +39,9 @@ function EngravingDrawing({ line }) {
           />
         ))}
       </G>
-      {system.labels.map(({ x, y, fontSize, anchor, text }, index) => (
-        <Text
-          key={index}
-          x={scale * x}
-          y={SYMBOL_ROW_HEIGHT + scale * y}
-          fontFamily={fontFamily}
-          fontSize={LABEL_SCALE * scale * fontSize}
-          textAnchor={anchor}
-          fill={colors.text}
-        >
-          {text}
-        </Text>
-      ))}
+      <G transform={`translate(0 ${SYMBOL_ROW_HEIGHT})`}>
+        <SystemLabels labels={system.labels} scale={scale} />
+      </G>
     </Svg>
   );
 }

@@ -24,7 +24,7 @@ function MarkTarget({ symbol, line, selectedMark, onPress }) {
   const hasTwoRows = line.symbols.some((other) => other.isBelow);
   const height = hasTwoRows ? line.height / 2 : line.height;
   const top = isBelow ? height : 0;
-  const symbolY = isBelow ? line.height - SYMBOL_ROW_HEIGHT / 2 : SYMBOL_ROW_HEIGHT / 2;
+  const symbolY = isBelow ? line.height - SYMBOL_ROW_HEIGHT : SYMBOL_ROW_HEIGHT / 2;
   const noteY = shownMark.type === 'extra' ? symbolY : symbol.errors.find(({ mark }) => mark === shownMark).y;
   const centerAt = (y, size) => ({ left: symbol.x - left - size / 2, top: y - top - size / 2 });
 

@@ -77,7 +77,7 @@ const createStyles = (colors) =>
     inert: { pointerEvents: 'none' },
     troubleSpot: { backgroundColor: colors.danger },
     playhead: { backgroundColor: colors.accent },
-    currentBar: { opacity: 0.28 },
+    currentBar: { opacity: 0.22 },
     dimmed: { backgroundColor: colors.card, opacity: 0.72 },
     pressedBar: { backgroundColor: colors.primary, opacity: 0.16, borderRadius: 6 },
   });

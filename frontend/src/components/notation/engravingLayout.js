@@ -8,7 +8,7 @@ function createLine(system, scale, noteIndexesByGlyphId) {
   return {
     system,
     scale,
-    height: Math.ceil(SYMBOL_ROW_HEIGHT + scale * system.height + (hasLowerStaff ? SYMBOL_ROW_HEIGHT : LINE_GAP)),
+    height: Math.ceil(SYMBOL_ROW_HEIGHT + scale * system.height + (hasLowerStaff ? SYMBOL_ROW_HEIGHT : 0) + LINE_GAP),
     bandTop: SYMBOL_ROW_HEIGHT + scale * system.staffTop - LINE_GAP,
     bandHeight: scale * (system.staffBottom - system.staffTop) + 2 * LINE_GAP,
     range: { barRange: { startBar: system.bars[0].bar, endBar: system.bars.at(-1).bar } },

@@ -1,11 +1,15 @@
 // The dev entry of the app: the production App, with the emulators and stand-ins in its adapters.
 import App from '@etudio/frontend/App';
 import { registerRootComponent } from 'expo';
+import growTextAreas from './app/browser/growTextAreas';
 import simulateFontScale from './app/browser/simulateFontScale';
 import createDevAdapters from './app/createDevAdapters';
 import { IS_BROWSER } from './app/devHost';
 
-if (IS_BROWSER) simulateFontScale();
+if (IS_BROWSER) {
+  growTextAreas();
+  simulateFontScale();
+}
 
 const adapters = createDevAdapters();
 

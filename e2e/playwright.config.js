@@ -19,6 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '**/*.spec.js' },
+    { name: 'relay', testMatch: 'relay/*.relay.js' },
     { name: 'screenshots', testMatch: 'screenshots/*.screens.js', use: { deviceScaleFactor: 2 } },
     { name: 'benchmarks', testMatch: 'benchmarks/*.bench.js', timeout: 900_000, workers: 1 },
   ],

@@ -10,7 +10,9 @@ function createApiFunction(getContext) {
     if (!Object.hasOwn(CALLABLES, data?.operation)) {
       throw createRefusal('invalid-argument', 'invalid-input', `unknown operation ${data?.operation}`);
     }
-    return runCallable(getContext(), CALLABLES[data.operation], { auth, input: data.input, ipAddress: rawRequest.ip });
+    // Google's front end appends the last X-Forwarded-For entry; the client can choose the earlier ones.
+    const ipAddress = rawRequest.ips.at(-1) ?? rawRequest.ip;
+    return runCallable(getContext(), CALLABLES[data.operation], { auth, input: data.input, ipAddress });
   });
 }
 

@@ -11,6 +11,7 @@ import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { PORTS, PROJECT_ID } from '../addresses';
+import accountAdapters from './accounts';
 import billingAdapters from './billing';
 import { watchBrowserConnection } from './browser/browserConnectivity';
 import BrowserDatePicker from './browser/BrowserDatePicker';
@@ -47,6 +48,7 @@ export default function createDevAdapters() {
     }),
     createMediaStore,
     ...(IS_BROWSER ? BROWSER_MODULES : PHONE_MODULES),
+    ...accountAdapters,
     ...billingAdapters,
     ...libraryAdapters,
     ...liveAudioAdapters,

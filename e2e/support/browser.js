@@ -22,6 +22,7 @@ export function createLaunchOptions({ microphonePath } = {}) {
   const args = [
     '--use-fake-device-for-media-stream',
     '--autoplay-policy=no-user-gesture-required',
+    '--allow-loopback-in-peer-connection',
     '--disable-quic',
     '--disable-gpu',
   ];

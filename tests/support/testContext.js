@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { connectToEmulators } from '@etudio/dev/createDevContext.js';
+import './enforceIndexes.js';
 
 export const TEST_NOW = Date.parse('2027-01-13T12:00:00Z');
 

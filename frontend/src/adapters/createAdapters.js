@@ -1,6 +1,7 @@
 import { createClientRegistry } from '../api/clientService';
 import { createAuthPersistence } from '../api/credentialService';
 import { readFirebaseOptions } from '../config/settings';
+import accountAdapters from './accounts';
 import billingAdapters from './billing';
 import { watchConnection } from './connectivity';
 import DatePicker from './DatePicker';
@@ -23,6 +24,7 @@ export default function createAdapters() {
     files,
     secureStorage,
     watchConnection,
+    ...accountAdapters,
     ...billingAdapters,
     ...libraryAdapters,
     ...liveAudioAdapters,

@@ -18,6 +18,16 @@ export function queryAttemptHistory(viewer, { studentId, assignmentId }) {
   };
 }
 
+/** The latest attempts that counted toward any goal of a student, newest first. */
+export function queryRecentAttempts(viewer, studentId) {
+  return {
+    collection: 'attempts',
+    filters: [...filterByStudent(viewer, studentId), ['countsTowardGoal', '==', true]],
+    order: ['recordedAt', 'desc'],
+    maxCount: HISTORY_PAGE_SIZE,
+  };
+}
+
 export function createAttempt(client, attemptId, attempt) {
   const fields = {
     ...attempt,

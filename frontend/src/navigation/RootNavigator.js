@@ -20,7 +20,7 @@ export default function RootNavigator() {
         <RoleNavigator role={role ?? 'guest'} />
       </LiveLessonProvider>
       {isReady && <AccountListener />}
-      {isReady && role && <NotificationListener />}
+      {isReady && <NotificationListener />}
     </NavigationContainer>
   );
 }

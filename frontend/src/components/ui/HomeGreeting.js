@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useCurrentUser from '../../hooks/useCurrentUser';
 import useNow from '../../hooks/useNow';
 import { CONTENT_COLUMN } from '../../styles/theme';
 import { useStyles } from '../../styles/themeHooks';
 import { formatLongDate } from '../../utils/dates';
+import { getFirstName } from '../../utils/names';
 import AppText from './AppText';
 import IconAction from './IconAction';
 import Row from './Row';
 
-export default function HomeGreeting({ greeting, children }) {
+export default function HomeGreeting({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const user = useCurrentUser().data;
   const now = useNow();
+  const greeting = user ? t('greeting', { context: user.role, name: getFirstName(user.name) }) : t('appName');
   return (
     <View style={styles.area}>
       <View style={styles.content}>

@@ -10,30 +10,18 @@ import ShortcutRow from './ShortcutRow';
 import UnsentWritesBanner from './UnsentWritesBanner';
 
 /**
- * The frame of each role's home: the teal `greeting` with its `summary`, `shortcuts`, then `children` above a
+ * The frame of each role's home: the teal greeting with its `summary`, `shortcuts`, then `children` above a
  * virtualized list of `items`. `intro` goes above the shortcuts, `placeholder` shows while `items` is empty, and
  * `outro` follows the list.
  */
 export default function HomeLayout(props) {
-  const {
-    greeting,
-    summary,
-    intro,
-    shortcuts,
-    children,
-    items,
-    renderItem,
-    itemGap = 12,
-    placeholder,
-    outro,
-    footer,
-  } = props;
+  const { summary, intro, shortcuts, children, items, renderItem, itemGap = 12, placeholder, outro, footer } = props;
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
   const listHeader = (
     <>
-      <HomeGreeting greeting={greeting}>{summary}</HomeGreeting>
+      <HomeGreeting>{summary}</HomeGreeting>
       <View style={[styles.column, styles.sections]}>
         <OfflineBanner />
         <UnsentWritesBanner />

@@ -8,10 +8,12 @@ import Touchable from './Touchable';
 
 /**
  * A title and subtitle after an optional `leading` element. `pill` is a status that moves under the text when space is
- * short, and `trailing` a control outside the pressable area. A pressable row with neither shows a chevron.
+ * short or the row is `stacked`, and `trailing` a control outside the pressable area. A pressable row with nothing at
+ * its end shows a chevron.
  */
-export default function ListRow({ leading, title, titleColor, subtitle, pill, trailing, ...props }) {
-  const isCompact = useCompactLayout();
+export default function ListRow({ leading, title, titleColor, subtitle, pill, stacked, trailing, ...props }) {
+  const isStacked = useCompactLayout() || stacked;
+  const sidePill = isStacked ? null : pill;
   const Container = props.onPress ? Touchable : View;
   return (
     <Row>
@@ -26,10 +28,10 @@ export default function ListRow({ leading, title, titleColor, subtitle, pill, tr
               {subtitle}
             </AppText>
           )}
-          {isCompact && pill && <Row style={styles.stackedPill}>{pill}</Row>}
+          {isStacked && pill && <Row style={styles.stackedPill}>{pill}</Row>}
         </View>
-        {!isCompact && pill}
-        {props.onPress && !pill && !trailing && <Icon name="chevron-forward" size={20} color="secondaryText" />}
+        {sidePill}
+        {props.onPress && !sidePill && !trailing && <Icon name="chevron-forward" size={20} color="secondaryText" />}
       </Container>
       {trailing}
     </Row>

@@ -5,9 +5,19 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const LABEL_COLORS = { filled: 'onPrimary', outlined: 'primary', text: 'primary', danger: 'danger' };
+const LABEL_COLORS = {
+  filled: 'onPrimary',
+  outlined: 'primary',
+  text: 'primary',
+  danger: 'danger',
+  light: 'brandDeep',
+  translucent: 'onBrand',
+};
 
-/** `variant` is `filled`, `outlined`, `text` or `danger`. `grow` shares the width of a Row. */
+/**
+ * `variant` is `filled`, `outlined`, `text` or `danger`, or `light` or `translucent` on a dark teal background.
+ * `grow` shares the width of a Row.
+ */
 export default function PillButton({ label, icon, variant = 'filled', loading, disabled, grow, style, ...props }) {
   const styles = useStyles(createStyles);
   const colors = useColors();
@@ -45,6 +55,8 @@ const createStyles = (colors) =>
     outlined: { borderWidth: 1, borderColor: colors.primary },
     text: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 8 },
     danger: { borderWidth: 1, borderColor: colors.danger },
+    light: { backgroundColor: colors.onBrand },
+    translucent: { backgroundColor: colors.brandOverlay },
     grow: { flexGrow: 1, flexShrink: 1 },
     disabled: { opacity: 0.45 },
     label: { flexShrink: 1 },

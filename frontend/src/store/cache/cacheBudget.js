@@ -1,5 +1,5 @@
-// Android gives AsyncStorage 6 MB in all. The write queue and the other profiles on the phone need the rest.
-export const MAX_CACHE_LENGTH = 2_500_000;
+// In characters of JSON, for each profile: a library of 2,000 items and the open work of 300 students.
+export const MAX_CACHE_LENGTH = 4_000_000;
 export const MAX_CACHE_ENTRY_COUNT = 150;
 
 function compareByPriority(first, second) {

@@ -1,1 +1,3 @@
-export {};
+export * from './practiceWeeks.js';
+export * from './studioOverview.js';
+export * from './troubleSpots.js';

@@ -1,0 +1,49 @@
+import { addCalendarDays, formatCalendarDate, newAssignmentsSchema } from '@etudio/domain';
+import { useEffect, useRef } from 'react';
+import { createAssignments } from '../../api/assignmentService';
+import { createId } from '../../utils/ids';
+import useAsyncAction from '../useAsyncAction';
+import usePreference from '../usePreference';
+import useSchemaForm from '../useSchemaForm';
+import useSession from '../useSession';
+
+const DEFAULT_SETTINGS = { targetScore: 80, minAttempts: 3, startTempo: 70, goalTempo: 100 };
+const DEFAULT_DAYS_UNTIL_DUE = 7;
+
+/** The New assignment form. It starts from `goal` when one is given, and otherwise from the teacher's last settings. */
+export default function useAssignForm({ contentId = '', studentIds = [], goal }, onAssigned) {
+  const { client } = useSession();
+  const [lastSettings, setLastSettings] = usePreference('lastAssignmentSettings', DEFAULT_SETTINGS);
+  const requestIdsRef = useRef({});
+  const dueDate = addCalendarDays(formatCalendarDate(new Date()), DEFAULT_DAYS_UNTIL_DUE);
+  const form = useSchemaForm(newAssignmentsSchema, {
+    ...lastSettings,
+    note: '',
+    barRange: null,
+    ...goal,
+    contentId,
+    studentIds,
+    dueDate,
+  });
+
+  // The library returns its choice as a route parameter.
+  useEffect(() => {
+    if (contentId === form.getValues('contentId')) return;
+    form.setValue('contentId', contentId, { shouldDirty: true, shouldValidate: true });
+    form.setValue('barRange', null);
+  }, [contentId, form]);
+
+  /** A repeat of the same request keeps its id, so that it assigns nothing twice after a lost response. */
+  function getRequestId(values) {
+    return (requestIdsRef.current[JSON.stringify(values)] ??= createId());
+  }
+
+  const submission = useAsyncAction(async (values) => {
+    await createAssignments(client, { requestId: getRequestId(values), ...values });
+    const { targetScore, minAttempts, startTempo, goalTempo } = values;
+    setLastSettings({ targetScore, minAttempts, startTempo, goalTempo });
+    onAssigned();
+  });
+
+  return { form, submission };
+}

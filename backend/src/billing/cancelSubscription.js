@@ -2,31 +2,28 @@ import { calculateCancellation, calculateSubscriptionStatus, isRenewingStatus } 
 import { z } from 'zod';
 import { createRefusal } from '../core/errors.js';
 import { callStore } from './callStore.js';
-import { readPurchaseBinding, readSubscription, saveSubscription } from './subscriptionRecords.js';
-import { syncStorePurchase } from './syncStorePurchase.js';
+import { expireSubscription, readSubscription, saveSubscription } from './subscriptionRecords.js';
+import { syncStoreSubscription } from './syncStorePurchase.js';
 
 function cancelWebSubscription(context, teacherId) {
   return context.db.runTransaction(async (transaction) => {
     const now = context.getNow();
     const subscription = await readSubscription(context, teacherId, transaction);
     const status = calculateSubscriptionStatus(subscription, now);
-    if (!isRenewingStatus(status)) return;
-    // A past-due subscription has no paid days left.
-    const changes =
-      status === 'active'
-        ? calculateCancellation(subscription, now)
-        : { status: 'expired', periodEnd: Math.min(subscription.periodEnd, now) };
-    saveSubscription(context, transaction, { ...subscription, ...changes });
+    if (status === 'active') {
+      saveSubscription(context, transaction, { ...subscription, ...calculateCancellation(subscription, now) });
+    } else if (status === 'pastDue') {
+      expireSubscription(context, transaction, subscription);
+    }
   });
 }
 
 /** Asks Play first, because the teacher may have canceled or resumed the subscription there. */
 export async function cancelPlaySubscription(context, teacherId) {
-  const { source, purchaseId } = await readPurchaseBinding(context, teacherId);
-  const purchase = await syncStorePurchase(context, { source, purchaseId });
+  const purchase = await syncStoreSubscription(context, teacherId);
   if (!isRenewingStatus(purchase?.status)) return;
-  await callStore(context, source, (store) => store.cancelPurchase(purchaseId));
-  await syncStorePurchase(context, { source, purchaseId });
+  await callStore(context, 'playStore', (store) => store.cancelPurchase(purchase.purchaseId));
+  await syncStoreSubscription(context, teacherId);
 }
 
 export const cancelSubscription = {

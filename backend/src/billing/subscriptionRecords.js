@@ -16,6 +16,11 @@ export function saveSubscription({ db }, transaction, subscription) {
   });
 }
 
+export function expireSubscription(context, transaction, subscription) {
+  const periodEnd = Math.min(subscription.periodEnd, context.getNow());
+  saveSubscription(context, transaction, { ...subscription, status: 'expired', periodEnd });
+}
+
 /** Reads `{ teacherId, accountToken, source, purchaseId, needsAcknowledgment, fetchedAt }`, or null. */
 export function readPurchaseBinding({ db }, teacherId, transaction) {
   return readRecord(db.doc(`storePurchases/${teacherId}`), transaction);

@@ -1,49 +1,6 @@
-import { hasEntitlement } from '@etudio/domain';
-import { createRefusal } from '../core/errors.js';
-import { readRecords } from '../core/firestoreRecords.js';
+import { applyPurchase } from './applyPurchase.js';
 import { callStore } from './callStore.js';
-import { readPurchaseBinding, readSubscription, saveSubscription } from './subscriptionRecords.js';
-
-/**
- * The account token decides before the purchase id does: Apple keeps one id per Apple Account, also when a second
- * teacher subscribes with it. A purchase made outside the app, such as a promo code, has no token.
- */
-async function findOwnerId({ db }, transaction, { accountToken, source, purchaseId }) {
-  const bindings = db.collection('storePurchases');
-  if (accountToken) {
-    const [binding] = await readRecords(bindings.where('accountToken', '==', accountToken), transaction);
-    if (binding) return binding.teacherId;
-  }
-  const query = bindings.where('source', '==', source).where('purchaseId', '==', purchaseId);
-  const [binding] = await readRecords(query, transaction);
-  return binding?.teacherId;
-}
-
-/** Keeps a slow answer from undoing a newer one, and another purchase from shortening what the teacher has paid for. */
-function shouldApplyPurchase(purchase, { subscription, binding }) {
-  const isCurrentPurchase = subscription?.source === purchase.source && binding?.purchaseId === purchase.purchaseId;
-  if (isCurrentPurchase) return purchase.fetchedAt >= binding.fetchedAt;
-  if (!hasEntitlement(purchase, purchase.fetchedAt)) return false;
-  return !hasEntitlement(subscription, purchase.fetchedAt) || purchase.periodEnd >= subscription.periodEnd;
-}
-
-/** Returns the id of the teacher whose subscription now follows `purchase`, or null. */
-async function applyPurchase(context, transaction, purchase, claimantId) {
-  const teacherId = (await findOwnerId(context, transaction, purchase)) ?? claimantId;
-  if (!teacherId) return null;
-  if (claimantId && claimantId !== teacherId) {
-    throw createRefusal('already-exists', 'purchase-taken', `the purchase is not bound to teacher ${claimantId}`);
-  }
-  const subscription = await readSubscription(context, teacherId, transaction);
-  const binding = await readPurchaseBinding(context, teacherId, transaction);
-  if (!shouldApplyPurchase(purchase, { subscription, binding })) return null;
-
-  const { source, purchaseId, needsAcknowledgment, fetchedAt } = purchase;
-  const bindingFields = { teacherId, source, purchaseId, needsAcknowledgment, fetchedAt: new Date(fetchedAt) };
-  transaction.set(context.db.doc(`storePurchases/${teacherId}`), bindingFields, { merge: true });
-  saveSubscription(context, transaction, { ...purchase, teacherId });
-  return teacherId;
-}
+import { expireSubscription, readPurchaseBinding, readSubscription } from './subscriptionRecords.js';
 
 async function acknowledgePurchase(context, teacherId, purchase) {
   await callStore(context, purchase.source, (store) => store.acknowledgePurchase(purchase));
@@ -69,8 +26,17 @@ export async function syncStorePurchase(context, { source, purchaseId, claimantI
   return purchase;
 }
 
-/** Brings the store subscription of `teacherId` up to date. */
+/** Brings the store subscription of `teacherId` up to date. Returns its purchase, or null. */
 export async function syncStoreSubscription(context, teacherId) {
   const { source, purchaseId } = await readPurchaseBinding(context, teacherId);
-  await syncStorePurchase(context, { source, purchaseId });
+  if (!purchaseId) return null;
+  const purchase = await syncStorePurchase(context, { source, purchaseId });
+  if (purchase) return purchase;
+
+  // Play drops a purchase 60 days after it expires. Left past due, the teacher could never subscribe again.
+  await context.db.runTransaction(async (transaction) => {
+    const subscription = await readSubscription(context, teacherId, transaction);
+    if (subscription.periodEnd <= context.getNow()) expireSubscription(context, transaction, subscription);
+  });
+  return null;
 }

@@ -15,6 +15,11 @@ const REASONS_BY_MODULE_CODE = {
   ERR_PURCHASE_PENDING: 'purchase-pending',
 };
 
+function requireEntitlement(subscription, reason) {
+  if (hasEntitlement(subscription, Date.now())) return subscription;
+  throw createAppError(reason, `status must be active or canceling, received ${subscription?.status}`);
+}
+
 /**
  * Returns the Billing of one teacher. `storeModule` is the native module of docs/subscriptions.md, or null in a build
  * without it. No method sends a status to the server, which asks the store.
@@ -62,17 +67,14 @@ export default function createStoreBilling({ client, teacherId, storeModule, ope
     async purchase(plan) {
       requireStoreModule();
       const { accountToken } = await preparePurchase(client, storeModule.source);
-      return submitReceipt(await showPurchaseSheet(plan, accountToken));
+      const receipt = await showPurchaseSheet(plan, accountToken);
+      return requireEntitlement(await submitReceipt(receipt), 'purchase-failed');
     },
 
     async restore() {
       requireStoreModule();
       const receipt = await storeModule.findReceipt();
-      const subscription = receipt && (await submitReceipt(receipt));
-      if (!hasEntitlement(subscription, Date.now())) {
-        throw createAppError('nothing-to-restore', `${storeModule.source} has no subscription with entitlement`);
-      }
-      return subscription;
+      return requireEntitlement(receipt && (await submitReceipt(receipt)), 'nothing-to-restore');
     },
 
     /** Only the customer can cancel at Apple, so there it opens Apple's page; call `getPlan` when they return. */

@@ -41,8 +41,12 @@ export default function useBilling() {
   });
   const refreshPlan = useLatestCallback(refresh.run);
 
-  // A pending or unconfirmed purchase can complete while its banner is still showing.
-  useEffect(() => billing.onStatusChange(clearErrors), [billing, clearErrors]);
+  // A purchase or cancellation can complete on the server while its error or dialog is still showing.
+  const handleStatusChange = useLatestCallback(() => {
+    clearErrors();
+    setIsConfirmingCancel(false);
+  });
+  useEffect(() => billing.onStatusChange(handleStatusChange), [billing, handleStatusChange]);
 
   // A teacher who returns to the app may have changed the subscription on the store's page.
   useEffect(() => {

@@ -30,24 +30,27 @@ export default function useNotificationRouting() {
   const showToast = useToast();
 
   function openRoute(route) {
-    deferredTap = null;
     if (!isRouteOpen(navigation, route)) navigation.dispatch(StackActions.push(route.name, route.params));
   }
 
+  function deferTap(payload) {
+    const recipient = profiles.find(({ userId }) => userId === payload.recipientId);
+    if (!recipient) return;
+    deferredTap = { payload, expiresAt: Date.now() + DEFERRED_TAP_TTL_MS };
+    if (recipient.role === 'student') showToast(t('otherProfile'));
+    else openRoute({ name: 'UnlockProfile', params: { userId: recipient.userId } });
+  }
+
   const handleTap = useLatestCallback((payload) => {
+    deferredTap = null;
     const route = findNotificationRoute(payload, session);
-    if (route) {
-      openRoute(route);
-    } else if (profiles.some(({ userId }) => userId === payload.recipientId)) {
-      deferredTap = { payload, expiresAt: Date.now() + DEFERRED_TAP_TTL_MS };
-      showToast(t('otherProfile'));
-    }
+    if (route) openRoute(route);
+    else deferTap(payload);
   });
 
   const openDeferredTap = useLatestCallback(() => {
     if (!deferredTap || Date.now() > deferredTap.expiresAt) return;
-    const route = findNotificationRoute(deferredTap.payload, session);
-    if (route) openRoute(route);
+    if (findNotificationRoute(deferredTap.payload, session)) handleTap(deferredTap.payload);
   });
 
   const choosePresentation = useLatestCallback((payload) => {

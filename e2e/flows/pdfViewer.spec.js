@@ -1,16 +1,10 @@
 import { buffer } from 'node:stream/consumers';
-import { createScannedScore, SCAN_ENCODINGS } from '@etudio/dev/fixtures/scannedScore.js';
-import { MAX_UPLOAD_BYTES } from '@etudio/domain';
+import { createLargestScannedScore, createScannedScore, SCAN_ENCODINGS } from '@etudio/dev/fixtures/scannedScore.js';
 import { expect, test } from '@playwright/test';
 import PDFDocument from 'pdfkit';
 import { measureDarkFraction, openPdfViewer } from '../support/pdfViewer.js';
 
 test.use({ isMobile: true, hasTouch: true, deviceScaleFactor: 2 });
-
-async function createLargestScore() {
-  const pageCount = Math.floor(MAX_UPLOAD_BYTES.pdf / (await createScannedScore()).length);
-  return createScannedScore({ pageCount });
-}
 
 for (const encoding of SCAN_ENCODINGS) {
   test(`the PDF viewer draws a score scanned as ${encoding}`, async ({ page }) => {
@@ -36,7 +30,7 @@ test('the PDF viewer draws text in a standard font that the file does not embed'
 });
 
 test('the PDF viewer reaches the last page of a 20 MB scan and holds only the pages near it', async ({ page }) => {
-  await openPdfViewer(page, await createLargestScore());
+  await openPdfViewer(page, await createLargestScannedScore());
   const lastPage = page.locator('section').last();
   await page.locator('canvas').first().waitFor();
 

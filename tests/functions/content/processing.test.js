@@ -66,7 +66,7 @@ test("marks the wrong note of an attempt against the teacher's audio", async () 
   const { noteMarks } = await submitAttempt(context, { assignment, audio });
 
   assert.deepEqual(
-    noteMarks.filter(({ type }) => type === 'wrong').map(({ noteIndex }) => noteIndex),
+    noteMarks.filter(({ type }) => type === 'wrongPitch').map(({ noteIndex }) => noteIndex),
     [2],
   );
 });

@@ -1,5 +1,6 @@
 import { uploadFormSchema } from '@etudio/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { createContent } from '../../api/contentService';
 import { getErrorReason, isRefusal } from '../../utils/errors';
 import { createId } from '../../utils/ids';
@@ -14,20 +15,16 @@ const DEFAULT_VALUES = { pdf: null, audio: null, feedbackEnabled: true };
 
 /** Returns the upload form as `{ form, submit, isPending, error, progress }`, where `progress` is 0-1. */
 export default function useContentUpload() {
+  const navigation = useNavigation();
+  const route = useRoute();
   const { client, files, mediaStore } = useSession();
   const openSavedContent = useOpenSavedContent();
   const [contentId] = useState(createId);
   const [progress, setProgress] = useState(0);
-  const isDiscardedRef = useRef(false);
   const upload = useNewContentForm(uploadFormSchema, DEFAULT_VALUES, saveUpload);
   useWakeLock(upload.isPending);
 
-  useEffect(() => {
-    isDiscardedRef.current = false;
-    return () => {
-      isDiscardedRef.current = true;
-    };
-  }, []);
+  const isDiscarded = () => !navigation.getState().routes.some(({ key }) => key === route.key);
 
   /** Returns false when the server refuses a file, whose field then shows the cause. */
   async function uploadFiles(values) {
@@ -52,13 +49,13 @@ export default function useContentUpload() {
   async function saveUpload(values) {
     const areFilesAccepted = await uploadFiles(values);
     // The server sweeps files that no content names.
-    if (!areFilesAccepted || isDiscardedRef.current) return;
+    if (!areFilesAccepted || isDiscarded()) return;
 
     const { pdf, audio, ...details } = values;
     const mediaIds = { scorePdfMediaId: pdf.id, referenceMediaId: audio.id };
     await createContent(client, { ...details, ...mediaIds, contentId, source: 'upload' });
     await Promise.allSettled([files.deleteFile(pdf.uri), files.deleteFile(audio.uri)]);
-    if (!isDiscardedRef.current) openSavedContent(contentId);
+    if (!isDiscarded()) openSavedContent(contentId);
   }
 
   return { ...upload, progress };

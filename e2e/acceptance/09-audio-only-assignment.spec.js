@@ -1,0 +1,50 @@
+import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
+import { writePerformanceFile } from '@etudio/dev/fixtures/performanceAudio.js';
+import { chooseOption, fillField, getButton, getText, pressButton } from '../support/actions.js';
+import { expect, test } from '../support/fixtures.js';
+import { assignOpenPiece } from '../support/library.js';
+import { listStoredAttempts, recordAttempt, SCALE_ID } from '../support/practice.js';
+
+/** Resolves once an audio element of `page` that starts after this call has played for a second. */
+function waitForPlayback(page) {
+  return page.evaluate(() => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function playAndObserve() {
+      this.addEventListener('timeupdate', () => this.currentTime > 1 && resolve());
+      return play.call(this);
+    };
+    return promise;
+  });
+}
+
+test('acceptance 9: a student hears an audio-only assignment, and attempts are unscored', async ({
+  backend,
+  openPhone,
+}) => {
+  const teacher = await createTeacher(backend);
+  const student = await createStudent(backend, { teacher });
+  const attemptPath = writePerformanceFile(SCALE_ID, { barRange: { startBar: 1, endBar: 1 } });
+  const teacherPage = await openPhone(teacher, { microphonePath: writePerformanceFile('ode-to-joy-violin') });
+
+  await pressButton(teacherPage, 'Library');
+  await pressButton(teacherPage, 'Record');
+  await getText(teacherPage, 'Ready when you are').waitFor();
+  await pressButton(teacherPage, 'Record');
+  await expect(teacherPage.getByRole('timer')).toHaveText(/0:3\d/, { timeout: 60_000 });
+  await pressButton(teacherPage, 'Stop');
+  await fillField(teacherPage, 'Title', 'Long bows');
+  await chooseOption(teacherPage, 'Instrument', 'Violin');
+  await pressButton(teacherPage, 'Save to library');
+  await assignOpenPiece(teacherPage, 'Jonas');
+  await expect(getText(teacherPage, /0:00 \/ 0:(29|3\d)/)).toBeVisible();
+
+  const studentPage = await openPhone(student, { microphonePath: attemptPath });
+  await pressButton(studentPage, 'Practice');
+  await Promise.all([waitForPlayback(studentPage), pressButton(studentPage, 'Listen')]);
+  await expect(getButton(studentPage, 'Stop listening')).toBeVisible();
+  await recordAttempt(studentPage, attemptPath);
+
+  await expect(getText(studentPage, 'Sent to the teacher')).toBeVisible();
+  expect(await listStoredAttempts(backend, student)).toMatchObject([{ state: 'unscored', total: null }]);
+});

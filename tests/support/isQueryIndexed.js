@@ -6,10 +6,11 @@ const ORDERS = { asc: 'ASCENDING', desc: 'DESCENDING' };
  * has equality filters and also orders by, or has a range on, another field.
  */
 export function isQueryIndexed(indexes, { collection, filters = [], order }) {
-  const isRange = ([, operator]) => RANGE_OPERATORS.includes(operator);
-  const equalityFields = filters.filter((filter) => !isRange(filter)).map(([field]) => field);
+  const isRange = (filter) => RANGE_OPERATORS.includes(filter[1]);
   const [sortField, direction = 'asc'] = order ?? [filters.find(isRange)?.[0]];
-  if (!sortField || equalityFields.length === 0) return true;
+  if (!sortField) return true;
+  const equalityFields = filters.filter((filter) => !isRange(filter)).map(([field]) => field);
+  if (equalityFields.length === 0) return true;
 
   return indexes.some(({ collectionGroup, fields }) => {
     const leadingFields = fields.slice(0, -1).map(({ fieldPath }) => fieldPath);

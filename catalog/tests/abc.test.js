@@ -55,12 +55,17 @@ test('reads Windows line endings', () => {
   assert.deepEqual(listValues(engraveAbc(abc).notes, 'midi'), [60, 62]);
 });
 
+test('separates lyrics at a no-break space', () => {
+  assert.deepEqual(listValues(engraveBody('C2 D2 |\nw:do\u00A0re').systems[0].labels, 'text'), ['do', 're']);
+});
+
 for (const [description, body, expectedMessage] of [
   ['an unknown character, with its line', 'C # D |', /Line:7:3: Unknown character/],
   ['a bar that is too long', 'C4 | C D E F G |', /measure 2 of the file lasts 5\/4/],
   ['bars after an empty line', 'C4 |\n\nD4 |', /remove the empty line/],
   ['voices of different lengths', 'V:1\nC4 | D4 |\nV:2\nE4 |', /same number of bars, found 2, 1/],
   ['a second tune', 'C4 |\n\nX:2\nK:C\nD4 |', /one tune, found 2/],
+  ['a first ending with no second', 'C4 |1 D4 :| E4 |]', /no second ending/],
   ['a coda', 'C4 | !coda!D4 |', /coda is not supported/],
   ['a tune of only rests', 'z4 |', /no notes/],
 ]) {

@@ -6,7 +6,8 @@ const HARMLESS_WARNING = /directive/i;
 
 function assertNoSyntaxError({ warnings = [] }) {
   const warning = warnings.find((text) => !HARMLESS_WARNING.test(text));
-  if (warning) throw new Error(`invalid ABC: ${warning.replace(/<[^>]+>/g, '')}`);
+  // After its line, column and cause, a warning quotes the line as HTML.
+  if (warning) throw new Error(`invalid ABC: ${warning.split(':  ')[0]}`);
 }
 
 /** Refuses what abcjs would skip without a warning, although it changes which notes are played. */
@@ -50,7 +51,8 @@ function readTransposeSemitones({ lines, formatting }) {
  * Verovio's own ABC reader is not used because it misreads chord lengths and does not support several voices.
  */
 export function parseAbc(text) {
-  const tunes = abcjs.parseOnly(text);
+  // A tune pasted from a web page has no-break spaces.
+  const tunes = abcjs.parseOnly(text.replaceAll('\u00A0', ' '));
   if (tunes.length > 1) throw new Error(`an ABC file must hold one tune, found ${tunes.length}`);
   const [tune] = tunes;
   assertNoSyntaxError(tune);

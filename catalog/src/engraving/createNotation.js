@@ -15,6 +15,13 @@ function readBeat(meiDocument) {
   return { beatsPerBar: count / unitsPerBeat, quartersPerBeat: (4 * unitsPerBeat) / readNumber(meter, 'unit') };
 }
 
+/** Verovio ignores, without a warning, the repeat sign of a first ending that has no second. */
+function assertEndingsPaired(meiDocument) {
+  const endings = findElements(meiDocument, 'ending');
+  const firstEndingCount = endings.filter((ending) => readNumber(ending, 'n') === 1).length;
+  if (2 * firstEndingCount > endings.length) throw new Error('the score has a first ending with no second ending');
+}
+
 function hasTempo(meiDocument) {
   return findElements(meiDocument, '*').some(
     (element) => element.hasAttribute('midi.bpm') || element.hasAttribute('mm'),
@@ -37,6 +44,7 @@ function readTransposeSemitones(meiDocument) {
 export function createNotation(musicXml, { bpm, defaultTransposeSemitones = 0 } = {}) {
   const { mei, timemap } = convertMusicXml(musicXml);
   const meiDocument = parseXml(mei);
+  assertEndingsPaired(meiDocument);
   numberBars(meiDocument, timemap);
   const performedNotes = readPerformedNotes(meiDocument, timemap);
   if (performedNotes.length === 0) throw new Error('the score has no notes');

@@ -68,8 +68,8 @@ function isVisible(element) {
 
 /** Returns every shape in a group of Verovio's SVG as `{ element, path }`, with path data to be filled, not stroked. */
 export function flattenShapes(group) {
-  const glyphs = findElements(group.ownerDocument, 'defs').flatMap((defs) => findElements(defs, 'g'));
-  const definitions = new Map(glyphs.map((glyph) => [glyph.getAttribute('id'), glyph]));
+  const defs = Array.from(group.ownerDocument.documentElement.childNodes).find((node) => node.tagName === 'defs');
+  const definitions = new Map(findElements(defs, 'g').map((glyph) => [glyph.getAttribute('id'), glyph]));
   return findElements(group, '*')
     .filter((element) => element.tagName in OUTLINERS && isVisible(element))
     .map((element) => {

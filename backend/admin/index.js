@@ -2,14 +2,16 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { createMailerFromSettings, createStorageFromSettings, readSettings } from '../src/adapters/settings.js';
+import { createProductionMailer, createProductionStorage } from '../src/adapters/productionAdapters.js';
 import { runAdminCommand } from './runAdminCommand.js';
 
-const ADAPTER_FACTORIES = { mailer: createMailerFromSettings, storage: createStorageFromSettings };
+const ADAPTER_FACTORIES = { mailer: createProductionMailer, storage: createProductionStorage };
 
 function createContext(adapterNames) {
-  const app = initializeApp(readSettings({ projectId: 'GCLOUD_PROJECT' }));
-  const adapters = Object.fromEntries(adapterNames.map((name) => [name, ADAPTER_FACTORIES[name]()]));
+  const projectId = process.env.GCLOUD_PROJECT;
+  if (!projectId) throw new Error('Missing required settings: GCLOUD_PROJECT');
+  const app = initializeApp({ projectId });
+  const adapters = Object.fromEntries(adapterNames.map((name) => [name, ADAPTER_FACTORIES[name](process.env)]));
   return { db: getFirestore(app), auth: getAuth(app), getNow: Date.now, ...adapters };
 }
 

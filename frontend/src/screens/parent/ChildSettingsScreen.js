@@ -3,39 +3,24 @@ import ChildParentSection from '../../components/accounts/ChildParentSection';
 import ChildPhoneSection from '../../components/accounts/ChildPhoneSection';
 import DeletionRow from '../../components/accounts/DeletionRow';
 import PanelGroup from '../../components/ui/PanelGroup';
-import QueryView from '../../components/ui/QueryView';
+import RecordScreen from '../../components/ui/RecordScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
-import StateMessage from '../../components/ui/StateMessage';
 import useAccountDeletion from '../../hooks/accounts/useAccountDeletion';
-import useChildLinks from '../../hooks/accounts/useChildLinks';
+import useChildLink from '../../hooks/accounts/useChildLink';
+import useCloseForm from '../../hooks/useCloseForm';
 import { getFirstName } from '../../utils/names';
 
-export default function ChildSettingsScreen({ navigation, route }) {
+function ChildSettings({ link }) {
   const { t } = useTranslation('accounts');
-  const { studentId } = route.params;
-  const childLinks = useChildLinks();
   const { deleteChild } = useAccountDeletion();
-  const link = childLinks.data?.find((childLink) => childLink.studentId === studentId);
+  const closeForm = useCloseForm();
+  const name = getFirstName(link.studentName);
 
-  if (!link) {
-    return (
-      <ScreenLayout title={t('account.children')}>
-        <QueryView queries={[childLinks]}>
-          {() => (
-            <StateMessage
-              icon="person-remove-outline"
-              tone="gray"
-              title={t('child.gone')}
-              actionLabel={t('actions.done')}
-              onAction={() => navigation.goBack()}
-            />
-          )}
-        </QueryView>
-      </ScreenLayout>
-    );
+  async function handleDelete(password) {
+    await deleteChild(link.studentId, password);
+    closeForm(t('child.deleted', { name }));
   }
 
-  const name = getFirstName(link.studentName);
   return (
     <ScreenLayout title={link.studentName}>
       <ChildPhoneSection link={link} />
@@ -44,9 +29,18 @@ export default function ChildSettingsScreen({ navigation, route }) {
         <DeletionRow
           title={t('child.delete', { name })}
           message={t('child.deleteMessage', { name })}
-          onDelete={(password) => deleteChild(studentId, password)}
+          onDelete={handleDelete}
         />
       </PanelGroup>
     </ScreenLayout>
+  );
+}
+
+export default function ChildSettingsScreen({ route }) {
+  const { t } = useTranslation('accounts');
+  return (
+    <RecordScreen title={t('account.children')} query={useChildLink(route.params.studentId)}>
+      {(link) => <ChildSettings link={link} />}
+    </RecordScreen>
   );
 }

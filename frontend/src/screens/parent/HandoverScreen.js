@@ -4,7 +4,7 @@ import PillButton from '../../components/ui/PillButton';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import SkeletonList from '../../components/ui/SkeletonList';
 import StateMessage from '../../components/ui/StateMessage';
-import useChildLinks from '../../hooks/accounts/useChildLinks';
+import useChildLink from '../../hooks/accounts/useChildLink';
 import useHandover from '../../hooks/accounts/useHandover';
 import { describeError } from '../../utils/errors';
 import { getFirstName } from '../../utils/names';
@@ -13,7 +13,7 @@ export default function HandoverScreen({ navigation, route }) {
   const { t } = useTranslation('accounts');
   const { studentId } = route.params;
   const { needsPin, replacePin, error, retry } = useHandover(studentId);
-  const link = useChildLinks().data?.find((childLink) => childLink.studentId === studentId);
+  const { data: link } = useChildLink(studentId);
   const name = link ? getFirstName(link.studentName) : t('handover.unnamedChild');
 
   return (

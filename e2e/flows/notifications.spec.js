@@ -2,8 +2,11 @@ import { readDevices } from '@etudio/backend/src/notifications/deviceTokens.js';
 import { getStandInUrl } from '@etudio/dev/environment.js';
 import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
+import { createFamily, enterPin, handOverPhone, PARENT_PIN } from '../support/accounts.js';
 import { getButton, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
+
+const PHONE_OPTIONS = { permissions: ['microphone', 'notifications'] };
 
 async function tapLatestPush(browserContext, user) {
   const pushPage = await browserContext.newPage();
@@ -16,7 +19,7 @@ async function tapLatestPush(browserContext, user) {
 async function openRegisteredPhone(backend, openPhone) {
   const teacher = await createTeacher(backend);
   const student = await createStudent(backend, { teacher });
-  const page = await openPhone(student, { permissions: ['microphone', 'notifications'] });
+  const page = await openPhone(student, PHONE_OPTIONS);
   await expect.poll(() => readDevices(backend, student.id)).toHaveLength(1);
   return { teacher, student, page };
 }
@@ -34,6 +37,21 @@ test('notifications: a tap opens its assignment from a warm and a cold start', a
   await tapLatestPush(page.context(), student);
   await page.goto('/');
   await expect(getButton(page, 'Record')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ode to Joy' })).toBeVisible();
+});
+
+test("notifications: a sibling's alert on the family phone opens after the PIN", async ({ backend, openPhone }) => {
+  const { teacher, parent, student } = await createFamily(backend);
+  const sibling = await createStudent(backend, { teacher, parents: [parent], name: 'Ken Tanaka' });
+  const page = await openPhone(parent, PHONE_OPTIONS);
+  await page.getByRole('radio', { name: 'Mia' }).click();
+  await handOverPhone(page, 'Mia');
+  await expect.poll(() => readDevices(backend, student.id)).toHaveLength(1);
+
+  await assignPiece(backend, { teacher, student: sibling });
+  await tapLatestPush(page.context(), parent);
+  await enterPin(page, PARENT_PIN);
+
   await expect(page.getByRole('heading', { name: 'Ode to Joy' })).toBeVisible();
 });
 

@@ -28,7 +28,7 @@ test('subscription: a store purchase is declined, bought, canceled and expired',
   const controlPage = await page.context().newPage();
   await controlPage.goto(`${getStandInUrl()}/billing`);
   const controls = controlPage.getByRole('region', { name: teacher.email });
-  await pressButton(page, 'Manage');
+  await pressButton(page, 'See plans');
   await page.getByRole('radio', { name: '$149.99 a year' }).click();
 
   await pressButton(controls, 'Refuses the payment');

@@ -30,7 +30,7 @@ test('billing: a store subscription', async ({ backend, openPhone }) => {
   const teacher = await createTeacher(backend, { subscription: null });
   await createStudent(backend, { teacher });
   const page = await openPhone(teacher);
-  await getButton(page, 'Manage').waitFor();
+  await getButton(page, 'See plans').waitFor();
   await captureScreen(page, 'billing-home-banner');
   await pressButton(page, 'New assignment');
   await captureScreen(page, 'billing-gate-locked');
@@ -44,10 +44,10 @@ test('billing: a store subscription', async ({ backend, openPhone }) => {
   await setStoreBehavior(backend, teacher.id, 'succeed');
   await pressButton(page, 'Restore purchase');
   await captureState(page, 'Renews on', 'restored');
+  await getText(page, 'Your purchase is restored').waitFor({ state: 'hidden' });
 
   await reportStatus(backend, teacher.id, { status: 'pastDue', periodEnd: Date.now() });
   await captureState(page, 'Payment due', 'past-due');
   await reportStatus(backend, teacher.id, { status: 'expired' });
-  await getText(page, 'Your purchase is restored').waitFor({ state: 'hidden' });
   await captureState(page, 'Ended on', 'expired');
 });

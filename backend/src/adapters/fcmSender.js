@@ -2,10 +2,15 @@
 export function createFcmSender(messaging) {
   return {
     async sendPush({ token, title, body, payload, collapseKey, ttlSec }) {
-      // expo-notifications builds the notification from these keys of a data message.
-      const data = { title, message: body, channelId: payload.kind, tag: collapseKey, body: JSON.stringify(payload) };
+      // expo-notifications drops a message without `notification` while the app is open, and parses `data.body` as JSON.
+      const message = {
+        token,
+        notification: { title, body },
+        data: { body: JSON.stringify(payload) },
+        android: { priority: 'high', ttl: ttlSec * 1000, notification: { channelId: payload.kind, tag: collapseKey } },
+      };
       try {
-        await messaging.send({ token, data, android: { priority: 'high', ttl: ttlSec * 1000 } });
+        await messaging.send(message);
         return 'sent';
       } catch (error) {
         if (error.code === 'messaging/registration-token-not-registered') return 'unregistered';

@@ -39,7 +39,7 @@ describe('FCM sender', () => {
     return { status, body: { error: { code: status, message: errorCode, details } } };
   }
 
-  test('sends the data message that expo-notifications displays', async (t) => {
+  test('sends a notification message on the channel of its kind', async (t) => {
     const { sender, requests } = await startMockFcm(t);
 
     assert.equal(await sender.sendPush(PUSH), 'sent');
@@ -47,14 +47,9 @@ describe('FCM sender', () => {
     assert.equal(requests[0].url, '/v1/projects/demo-push/messages:send');
     assert.deepEqual(requests[0].body.message, {
       token: 'token-1',
-      android: { priority: 'high', ttl: '45s' },
-      data: {
-        title: 'Live lesson',
-        message: 'Clara Novak is calling.',
-        channelId: 'liveLesson',
-        tag: PUSH.collapseKey,
-        body: '{"kind":"liveLesson","targetId":"session-1"}',
-      },
+      notification: { title: 'Live lesson', body: 'Clara Novak is calling.' },
+      data: { body: '{"kind":"liveLesson","targetId":"session-1"}' },
+      android: { priority: 'high', ttl: '45s', notification: { channel_id: 'liveLesson', tag: PUSH.collapseKey } },
     });
   });
 

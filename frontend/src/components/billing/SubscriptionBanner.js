@@ -13,7 +13,7 @@ export default function SubscriptionBanner() {
     <StatusBanner
       subscription={subscription}
       status={status}
-      actionLabel={t('manage')}
+      actionLabel={t('manage', { context: status })}
       onAction={() => navigation.navigate('Subscription')}
     />
   );

@@ -53,6 +53,12 @@ describe('status', () => {
     expect(billing.getPlan).toHaveBeenCalledTimes(2);
   });
 
+  test('claims no missed payment when the renewal date passes offline', async () => {
+    await renderWithSubscription({ periodEnd: YESTERDAY }, { isOnline: false });
+
+    expect(screen.getByText('Active')).toBeOnTheScreen();
+  });
+
   test('shows the saved plan and disables Cancel offline', async () => {
     await renderWithSubscription({ plan: 'annual' }, { isOnline: false });
 

@@ -7,9 +7,9 @@ import { formatClock } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
 import AppText from '../ui/AppText';
+import PillButton from '../ui/PillButton';
 import CallButton, { CallButtonRow } from './CallButton';
 import CallPortrait from './CallPortrait';
-import CallTextButton from './CallTextButton';
 import ConnectionIndicator from './ConnectionIndicator';
 import LessonScorePanel from './LessonScorePanel';
 
@@ -52,7 +52,12 @@ export default function ActiveCall({ session, room, peerName, onHangUp, onFailur
       ) : (
         <CallPortrait name={peerName} subtitle={joinDetails(t(`instruments.${session.instrument}`), isActive && clock)}>
           {isActive && (
-            <CallTextButton icon="musical-notes-outline" label={t('score.open')} onPress={() => setIsScoreOpen(true)} />
+            <PillButton
+              variant="translucent"
+              icon="musical-notes-outline"
+              label={t('score.open')}
+              onPress={() => setIsScoreOpen(true)}
+            />
           )}
           {isMuted && <CallCaption>{t('controls.mutedHint', { name })}</CallCaption>}
           {hasHeadphones && !isMuted && <CallCaption>{t('controls.headphonesHint', { name })}</CallCaption>}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStartLesson } from '../../hooks/live/useJoinLesson';
 import useSession from '../../hooks/useSession';
 import { getFirstName } from '../../utils/names';
+import PillButton from '../ui/PillButton';
 import CallPill from './CallPill';
 import CallPortrait from './CallPortrait';
-import CallTextButton from './CallTextButton';
 import formatLessonLength from './formatLessonLength';
 import JoinNotices from './JoinNotices';
 
@@ -15,7 +15,8 @@ function CallAgainButton({ studentId }) {
   return (
     <>
       <JoinNotices action={start} />
-      <CallTextButton
+      <PillButton
+        variant="translucent"
         icon="call-outline"
         label={t('outcome.callAgain')}
         loading={start.isPending}
@@ -46,8 +47,13 @@ export default function CallOutcome({ session: { teacherId, studentId, durationS
         {durationSec > 0 && <CallPill icon="time-outline" label={formatLessonLength(durationSec)} />}
       </CallPortrait>
       {role === 'teacher' && outcome !== 'hungUp' && <CallAgainButton studentId={studentId} />}
-      <CallTextButton icon="chatbubbles-outline" label={t('outcome.message')} onPress={handleOpenThread} />
-      <CallTextButton prominent label={t('actions.done')} onPress={onClose} />
+      <PillButton
+        variant="translucent"
+        icon="chatbubbles-outline"
+        label={t('outcome.message')}
+        onPress={handleOpenThread}
+      />
+      <PillButton variant="light" label={t('actions.done')} onPress={onClose} />
     </>
   );
 }

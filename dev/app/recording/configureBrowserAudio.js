@@ -1,3 +1,7 @@
+import beatSound from '@etudio/frontend/assets/sounds/beat.wav';
+import downbeatSound from '@etudio/frontend/assets/sounds/downbeat.wav';
+import { preload } from 'expo-audio';
+
 const UNPROCESSED_AUDIO = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
 
 /** expo-audio asks for `{ audio: true }`, and a browser's default voice processing fades sustained notes. */
@@ -18,7 +22,14 @@ function ignoreAbortedPlayback() {
   };
 }
 
+/** A phone has these in its bundle; the preview must fetch them before it goes offline. */
+function preloadClicks() {
+  preload(beatSound);
+  preload(downbeatSound);
+}
+
 export default function configureBrowserAudio() {
   disableVoiceProcessing();
   ignoreAbortedPlayback();
+  preloadClicks();
 }

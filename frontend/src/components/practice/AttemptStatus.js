@@ -16,21 +16,29 @@ const APPEARANCE_BY_STATE = {
   scoring: { icon: 'ear-outline', tone: 'teal', isBusy: true },
   scoringOffline: { icon: 'cloud-offline-outline', tone: 'amber' },
   slow: { icon: 'hourglass-outline', tone: 'amber', isBusy: true },
-  failed: { icon: 'help-buoy-outline', tone: 'amber' },
+  failed: { icon: 'alert-circle-outline', tone: 'amber' },
   unscored: { icon: 'checkmark', tone: 'green' },
   unscoredGoalMet: { icon: 'trophy-outline', tone: 'green' },
+};
+
+const ICONS_BY_FAILURE_REASON = {
+  'no-signal': 'volume-mute-outline',
+  'no-match': 'musical-notes-outline',
+  'too-long': 'timer-outline',
+  timeout: 'hourglass-outline',
 };
 
 function StatusMessage({ state, attempt, assignment }) {
   const { t } = useTranslation('practice');
   const colors = useColors();
   const { icon, tone, isBusy, isWaitingToUpload } = APPEARANCE_BY_STATE[state];
+  const failureIcon = state === 'failed' && ICONS_BY_FAILURE_REASON[attempt.failureReason];
   const textKey = state === 'failed' ? `failures.${attempt.failureReason}` : `attemptStates.${state}`;
   const message = t(`${textKey}.message`, { reason: describeReason(attempt.refusalReason) });
   return (
     <View style={styles.container}>
       <View aria-live="polite" style={styles.message}>
-        <StateMessage icon={icon} tone={tone} title={t(`${textKey}.title`)} message={message} />
+        <StateMessage icon={failureIcon || icon} tone={tone} title={t(`${textKey}.title`)} message={message} />
       </View>
       {isBusy && <ActivityIndicator size="large" color={colors.primary} />}
       {isWaitingToUpload && <StatusPill tone="blue" label={t('attemptStates.uploadingPill')} />}

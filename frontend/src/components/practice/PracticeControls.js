@@ -44,6 +44,7 @@ export default function PracticeControls({ piece, practice }) {
           icon="headset-outline"
           label={t('controls.listen')}
           stopLabel={t('controls.stopListening')}
+          isLoading={listening.isLoading}
           isPlaying={listening.isReferencePlaying}
           disabled={recorder.isActive}
           onPress={listening.toggleReference}
@@ -58,6 +59,7 @@ export default function PracticeControls({ piece, practice }) {
           icon="play-outline"
           label={t('controls.lastTry')}
           stopLabel={t('controls.stopListening')}
+          isLoading={listening.isLoading}
           isPlaying={listening.isLastTryPlaying}
           disabled={recorder.isActive || !listening.hasLastTry}
           onPress={listening.toggleLastTry}

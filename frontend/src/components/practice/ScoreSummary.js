@@ -1,6 +1,6 @@
 import { chooseResultHeadline, isAtGoalTempo } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useCountUp from '../../hooks/practice/useCountUp';
 import useCompactLayout from '../../hooks/useCompactLayout';
 import { joinDetails } from '../../utils/text';
@@ -11,21 +11,23 @@ import Panel from '../ui/Panel';
 import GoalChecklist from './GoalChecklist';
 import { formatPassage } from './practiceText';
 
-function CountingRing({ score, successful }) {
-  return <ScoreRing score={score} shownScore={useCountUp(score)} successful={successful} size={108} />;
+function CountingRing({ score, ...ringProps }) {
+  return <ScoreRing score={score} shownScore={useCountUp(score)} {...ringProps} />;
 }
 
 export default function ScoreSummary({ attempt, piece }) {
   const { t } = useTranslation('practice');
   const isCompact = useCompactLayout();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = isCompact && fontScale > 1;
   const headline = chooseResultHeadline(attempt, piece.goal);
   const tempoValues = { tempoPct: attempt.tempoPct, playedTempoPct: Math.round(attempt.playedTempoPct) };
   const tempoText = t(isAtGoalTempo(attempt, attempt.tempoPct) ? 'result.playedAt' : 'result.playedBelow', tempoValues);
   return (
     <Panel>
-      <View style={[styles.summary, !isCompact && styles.sideBySide]}>
-        <CountingRing score={attempt.total} successful={attempt.metGoal} />
-        <View style={isCompact ? styles.stackedDetails : styles.details}>
+      <View style={[styles.summary, !isStacked && styles.sideBySide]}>
+        <CountingRing score={attempt.total} successful={attempt.metGoal} size={isCompact && !isStacked ? 76 : 108} />
+        <View style={isStacked ? styles.stackedDetails : styles.details}>
           <AppText role="heading" size="heading" bold>
             {t(`headlines.${headline.kind}`, headline)}
           </AppText>

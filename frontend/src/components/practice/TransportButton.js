@@ -4,7 +4,8 @@ import IconTile from '../ui/IconTile';
 import Touchable from '../ui/Touchable';
 
 /** A round button beside Record. While its sound plays it turns amber and shows a stop icon and `stopLabel`. */
-export default function TransportButton({ icon, label, stopLabel, isPlaying, disabled, onPress }) {
+export default function TransportButton({ icon, label, stopLabel, isPlaying, isLoading, disabled, onPress }) {
+  const activeIcon = isLoading ? 'ellipsis-horizontal' : 'stop';
   const text = isPlaying ? stopLabel : label;
   return (
     <Touchable
@@ -13,7 +14,7 @@ export default function TransportButton({ icon, label, stopLabel, isPlaying, dis
       onPress={onPress}
       style={[styles.button, disabled && styles.disabled]}
     >
-      <IconTile icon={isPlaying ? 'stop' : icon} tone={isPlaying ? 'amber' : 'teal'} size={56} round />
+      <IconTile icon={isPlaying ? activeIcon : icon} tone={isPlaying ? 'amber' : 'teal'} size={56} round />
       <AppText size="small" centered numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {text}
       </AppText>

@@ -9,7 +9,13 @@ export const RECORDING_MODE = { ...PLAYBACK_MODE, allowsRecording: true };
 
 export const audioSuspension = createObservableState({ isSuspended: false });
 
+let suspensionCount = 0;
 let interruptHolder = null;
+
+function changeSuspensionCount(change) {
+  suspensionCount += change;
+  audioSuspension.update({ isSuspended: suspensionCount > 0 });
+}
 
 /** Stops the current holder and sets `mode`. `onInterrupt` is called when the caller loses the session. */
 export async function acquireAudioSession(mode, onInterrupt) {
@@ -26,8 +32,8 @@ export function releaseAudioSession(onInterrupt) {
 
 /** Stops the current holder and refuses new ones, until the returned function is called. */
 export function suspendAudioSession() {
-  audioSuspension.update({ isSuspended: true });
+  changeSuspensionCount(1);
   interruptHolder?.();
   interruptHolder = null;
-  return () => audioSuspension.update({ isSuspended: false });
+  return () => changeSuspensionCount(-1);
 }

@@ -6,8 +6,10 @@ import createObservableState from './createObservableState';
 // Without keepAudioSessionActive, a player that stops deactivates the iOS session under the recorder.
 export const PLAYER_OPTIONS = { keepAudioSessionActive: true, updateInterval: 100 };
 
-// With no tolerance given, iOS seeks to wherever is cheapest.
-const SEEK_TOLERANCE_MS = 0;
+/** Without tolerances, iOS seeks to whichever position is cheapest. */
+export function seekExactly(player, positionSec) {
+  return player.seekTo(positionSec, 0, 0);
+}
 
 /**
  * Plays the file that `getUri` resolves to. A native player exists only while it sounds, because both platforms resume
@@ -42,7 +44,7 @@ export default function createPlayback(getUri) {
     run.phase = 'seeking';
     state.update({ positionSec });
     try {
-      await run.player.seekTo(positionSec, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS);
+      await seekExactly(run.player, positionSec);
       if (run !== activeRun) return;
       run.phase = 'starting';
       setRate(rate);

@@ -4,7 +4,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import beatSound from '../../../assets/sounds/beat.wav';
 import downbeatSound from '../../../assets/sounds/downbeat.wav';
 import { audioSuspension, PLAYBACK_MODE } from './audioSession';
-import { PLAYER_OPTIONS } from './createPlayback';
+import { PLAYER_OPTIONS, seekExactly } from './createPlayback';
 import useIsScreenVisible from './useIsScreenVisible';
 import useWakeLock from './useWakeLock';
 
@@ -16,18 +16,18 @@ function useClickPlayer(sound) {
       if (!didJustFinish) return;
       // Android would play again after the seek.
       player.pause();
-      player.seekTo(0);
+      seekExactly(player, 0);
     });
     return () => subscription.remove();
   }, [player]);
   return player;
 }
 
-function playClick(player) {
+async function ignoreSessionFailure(action) {
   try {
-    player.play();
+    await action();
   } catch {
-    // iOS cannot activate the audio session during a phone call, and that beat stays silent.
+    // iOS refuses the audio session during a phone call, and the metronome is silent until the call ends.
   }
 }
 
@@ -56,11 +56,12 @@ export default function useMetronome({ beatSec, beatsPerBar, durationSec, isReco
     }
 
     function playBeat(beatIndex) {
-      playClick(beatIndex % beatsPerBar === 0 ? downbeatPlayer : beatPlayer);
+      const player = beatIndex % beatsPerBar === 0 ? downbeatPlayer : beatPlayer;
+      ignoreSessionFailure(() => player.play());
       scheduleBeat(findNextBeatIndex({ beatIndex, beatSec, elapsedSec: getElapsedSec() }));
     }
 
-    if (!isRecording) setAudioModeAsync(PLAYBACK_MODE);
+    if (!isRecording) ignoreSessionFailure(() => setAudioModeAsync(PLAYBACK_MODE));
     scheduleBeat(0);
     return () => clearTimeout(timer);
   }, [beatPlayer, beatSec, beatsPerBar, downbeatPlayer, durationSec, isRecording, isRunning]);

@@ -28,7 +28,7 @@ export default function useAttemptResult(attemptId) {
   // The rules deny reading a document that does not exist, so the listener starts once the queue has sent it.
   const query = useAttempt(queuedAttempt ? null : attemptId);
   // This covers the time from then until the listener reports that scoring has started.
-  const [sentAttempt] = useState(queuedAttempt && { ...queuedAttempt, state: 'scoring' });
+  const [sentAttempt] = useState(queuedAttempt && { ...queuedAttempt, state: 'scoring', refusalReason: null });
   const isListenerBehind = sentAttempt && !query.error && (query.data?.state ?? 'uploading') === 'uploading';
   const attempt = queuedAttempt ?? (isListenerBehind ? sentAttempt : query.data);
 

@@ -61,6 +61,7 @@ export default function useComparedPlayback(attempt, content, notation) {
     attemptPositionSec: selectedMark
       ? locateMark(selectedMark, alignment).attemptTimeSec
       : playbacks.attempt.positionSec,
-    currentTimeSec: playback.isActive ? referenceTimeSec : null,
+    // A passage keeps its position at rest, which scrolls it into view.
+    currentTimeSec: playback.isActive || attempt.barRange || attempt.timeRange ? referenceTimeSec : null,
   };
 }

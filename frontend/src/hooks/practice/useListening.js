@@ -24,6 +24,7 @@ export default function useListening(piece, { tempoPct, timeRange }) {
   return {
     isReferencePlaying: reference.isActive,
     isLastTryPlaying: lastTry.isActive,
+    isLoading: reference.isLoading || lastTry.isLoading,
     hasLastTry: Boolean(lastAttempt),
     referenceTimeSec: getReferenceTime(),
     error: reference.error ?? lastTry.error,

@@ -43,6 +43,7 @@ export default function usePracticeSession(piece) {
       beatsPerBar: countIn.beatsPerBar,
       beatNumber: isRecording ? findBeatNumber(countIn, recorder.elapsedSec) : 0,
     },
-    currentTimeSec: recorder.isActive ? getRecordingPosition() : listening.referenceTimeSec,
+    // At rest the position is the start of the passage, which scrolls it into view.
+    currentTimeSec: recorder.isActive ? getRecordingPosition() : (listening.referenceTimeSec ?? timeRange?.startSec),
   };
 }

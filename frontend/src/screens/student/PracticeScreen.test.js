@@ -110,6 +110,18 @@ describe('Listen', () => {
     expect(audioMock.getPlayingPlayer().currentTime).toBeCloseTo(3, 1);
   });
 
+  test('starts at the chosen bar', async () => {
+    await renderPractice();
+    await pressButton('All bars');
+    await pressButton('Bar 3');
+    await pressButton('Increase First bar');
+    await pressButton('Done');
+
+    await pressButton('Listen');
+
+    expect(audioMock.getPlayingPlayer().currentTime).toBe(8);
+  });
+
   test('starts at the chosen time of a piece without bars', async () => {
     await renderPractice({ assignment: { content: AUDIO_ONLY_CONTENT } });
     await pressButton('All of it');

@@ -159,6 +159,32 @@ describe('a scored attempt', () => {
 });
 
 describe('playback', () => {
+  test('downloads nothing until it is pressed', async () => {
+    const { session } = await renderResult({ ...NO_SCORES, state: 'unscored' });
+
+    expect(session.mediaCache.getUri).not.toHaveBeenCalledWith('attempt-1');
+  });
+
+  test('starts where the waveform was pressed', async () => {
+    await renderResult({ ...NO_SCORES, state: 'unscored' });
+    const seekBar = screen.getByLabelText('Position in the recording');
+    await fireEventAsync(seekBar, 'layout', { nativeEvent: { layout: { width: 200 } } });
+    await fireEventAsync(seekBar, 'responderRelease', { nativeEvent: { locationX: 100 } });
+
+    await pressButton('Play the recording');
+
+    expect(audioMock.getPlayingPlayer().currentTime).toBe(7);
+  });
+
+  test('stops when another screen opens', async () => {
+    const { navigation } = await renderResult();
+    await pressButton('Play the recording');
+
+    await act(async () => navigation.navigate('UnsentWrites'));
+
+    expect(audioMock.listPlayingSources()).toEqual([]);
+  });
+
   test('of a marked note starts a second before it, and says what happened', async () => {
     await renderResult({ wrongIndexes: [6] });
 

@@ -44,8 +44,8 @@ export const HOMEWORK_PLANS = {
         dueInDays: 1,
         goal: { note: 'Keep the dotted rhythm long in bar 4.' },
         attempts: [
-          [7, 70, 24],
-          [4, 80, 18],
+          [7, 70, 34],
+          [4, 80, 24],
           [3, 80, 13],
           [1, 90, 15],
           [0, 90, 9],
@@ -62,7 +62,7 @@ export const HOMEWORK_PLANS = {
         contentId: 'c-major-scale-piano',
         dueInDays: -4,
         attempts: [
-          [9, 70, 8],
+          [9, 70, 14],
           [8, 90, 5],
           [6, 100, 2],
         ],
@@ -78,12 +78,11 @@ export const HOMEWORK_PLANS = {
           note: 'Hands together, light on beats 2 and 3.',
         },
         attempts: [
-          [3, 70, 20],
-          [1, 80, 14],
+          [3, 70, 30],
+          [1, 80, 22],
         ],
       },
     ],
-    libraryPractice: { contentId: 'a-harmonic-minor-scale-piano', attempts: [[2, 80, 7]] },
   },
   sofia: {
     weeklyGoalDays: 4,
@@ -153,8 +152,14 @@ export const HOMEWORK_PLANS = {
     weeklyGoalDays: 5,
     assignments: [
       { contentId: 'lullaby-piano', dueInDays: 5, isWithdrawn: true },
-      { contentId: 'a-harmonic-minor-scale-piano', dueInDays: -3, attempts: [[7, 70, 11]] },
+      { contentId: 'a-harmonic-minor-scale-piano', dueInDays: -3, attempts: [[7, 70, 17]] },
       { contentId: 'fur-elise-piano', dueInDays: -1, goal: { startTempo: 50, goalTempo: 80, note: 'No pedal yet.' } },
     ],
   },
+};
+
+export const LIBRARY_PRACTICE = {
+  contentId: 'a-harmonic-minor-scale-piano',
+  tempoPct: 80,
+  errors: { wrong: [13, 17], missed: [22] },
 };

@@ -1,11 +1,12 @@
 import { deleteUser } from '@etudio/backend/src/accounts/deletion/deleteUser.js';
-import { importBuiltCatalog } from '../fixtures/homework.js';
+import { importBuiltCatalog, submitAttempt } from '../fixtures/homework.js';
 import { inviteStudent } from '../fixtures/invites.js';
-import { HOMEWORK_PLANS } from './homeworkPlans.js';
+import { HOMEWORK_PLANS, LIBRARY_PRACTICE } from './homeworkPlans.js';
 import { seedConversations } from './seedConversations.js';
 import { seedHomework } from './seedHomework.js';
 import { ACCOUNTS, getAccountEmail, seedPeople } from './seedPeople.js';
 import { seedUploads } from './seedUploads.js';
+import { withoutTriggers } from './withoutTriggers.js';
 
 export const TEST_LOGINS = Object.values(ACCOUNTS).map((account) => ({
   label: account.label,
@@ -14,9 +15,11 @@ export const TEST_LOGINS = Object.values(ACCOUNTS).map((account) => ({
 
 /** Creates the catalog and a studio in use, and returns its people (see seedPeople). `emailSuffix` allows several. */
 export async function seedStudio(context, { emailSuffix } = {}) {
-  const [people] = await Promise.all([seedPeople(context, emailSuffix), importBuiltCatalog(context)]);
+  const people = await seedPeople(context, emailSuffix);
   const { teacher } = people;
-  const uploads = await seedUploads(context, people);
+  // One attempt goes first, so that with triggers on, the emulator has an idle process for the events of the rest.
+  await submitAttempt(context, { student: people.ken, ...LIBRARY_PRACTICE });
+  const [uploads] = await Promise.all([seedUploads(context, people), importBuiltCatalog(context)]);
   await Promise.all([
     ...Object.entries(HOMEWORK_PLANS).map(([studentName, plan]) =>
       seedHomework(context, { teacher, student: people[studentName], uploads }, plan),
@@ -40,6 +43,6 @@ export async function seedOnce(context) {
 
   console.log('Seeding the catalog and a studio…');
   await deleteTestLogins(context);
-  await seedStudio(context);
+  await withoutTriggers(() => seedStudio(context));
   await markerReference.set({ finishedAt: new Date(context.getNow()) });
 }

@@ -57,14 +57,7 @@ async function seedAssignment(context, { teacher, student, uploads }, plan) {
 }
 
 /** Carries out one student's entry of HOMEWORK_PLANS. `uploads` holds `{ contentId, catalogId }` by `uploadName`. */
-export async function seedHomework(
-  context,
-  { teacher, student, uploads },
-  { weeklyGoalDays, assignments, libraryPractice },
-) {
+export async function seedHomework(context, { teacher, student, uploads }, { weeklyGoalDays, assignments }) {
   await callAs(context, teacher, 'setWeeklyGoal', { studentId: student.id, weeklyGoalDays });
   for (const plan of assignments) await seedAssignment(context, { teacher, student, uploads }, plan);
-  if (!libraryPractice) return;
-  const { contentId, attempts } = libraryPractice;
-  await submitAttempts(context, { student, contentId }, { catalogId: contentId, attempts });
 }

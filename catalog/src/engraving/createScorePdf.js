@@ -12,7 +12,7 @@ const FONT_PATH = createRequire(import.meta.url).resolve('@expo-google-fonts/tin
 // An A4 page, in points.
 const PAGE = { width: 595, height: 842, sideMargin: 50, headingHeight: 120, footerHeight: 56 };
 const POINTS_PER_PAGE_UNIT = 0.34;
-const MAX_ONSETS_PER_LINE = 36;
+const MAX_COLUMNS_PER_LINE = 43;
 const POINTS_PER_DRAWING_UNIT = POINTS_PER_PAGE_UNIT / 10;
 const CONTENT_WIDTH = PAGE.width - 2 * PAGE.sideMargin;
 const PRINT_LAYOUT = {
@@ -54,7 +54,7 @@ export function createScorePdf({ mei, timemap }, { title, composer, partName, pu
     font: FONT_PATH,
     info: { Title: title, CreationDate: new Date(0) },
   });
-  const svgPages = renderSvgPages(insertLineBreaks(mei, timemap, MAX_ONSETS_PER_LINE), PRINT_LAYOUT);
+  const svgPages = renderSvgPages(insertLineBreaks(mei, timemap, MAX_COLUMNS_PER_LINE), PRINT_LAYOUT);
   svgPages.forEach((svg, pageIndex) => {
     pdf.addPage({ size: [PAGE.width, PAGE.height], margin: 0 });
     drawTextLine(pdf, title, { y: 46, fontSize: 22, align: 'center' });

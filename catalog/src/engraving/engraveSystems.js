@@ -7,8 +7,8 @@ import { findElements, findGroups, hasClass, listAncestors, parseXml, readNumber
 // Verovio's options are in page units, and its SVG has ten drawing units to each.
 const DRAWING_UNITS_PER_PAGE_UNIT = 10;
 const STAFF_SPACE = 180;
-const SINGLE_STAFF_PAGE = { pageWidth: 800, pageMarginLeft: 2, maxOnsetsPerLine: 18 };
-const GRAND_STAFF_PAGE = { pageWidth: 880, pageMarginLeft: 28, maxOnsetsPerLine: 20 };
+const SINGLE_STAFF_PAGE = { pageWidth: 800, pageMarginLeft: 2, maxColumnsPerLine: 23 };
+const GRAND_STAFF_PAGE = { pageWidth: 880, pageMarginLeft: 28, maxColumnsPerLine: 25 };
 const PHONE_LAYOUT = {
   breaks: 'encoded',
   pageMarginRight: 2,
@@ -95,9 +95,9 @@ function describeSystem(systemGroup, glyphIds, offsetX) {
  */
 export function engraveSystems({ mei, timemap }, glyphIds) {
   const staffCount = findElements(findElements(parseXml(mei), 'measure')[0], 'staff').length;
-  const { maxOnsetsPerLine, ...page } = staffCount > 1 ? GRAND_STAFF_PAGE : SINGLE_STAFF_PAGE;
+  const { maxColumnsPerLine, ...page } = staffCount > 1 ? GRAND_STAFF_PAGE : SINGLE_STAFF_PAGE;
   const offsetX = page.pageMarginLeft * DRAWING_UNITS_PER_PAGE_UNIT;
-  const svgPages = renderSvgPages(insertLineBreaks(mei, timemap, maxOnsetsPerLine), { ...PHONE_LAYOUT, ...page });
+  const svgPages = renderSvgPages(insertLineBreaks(mei, timemap, maxColumnsPerLine), { ...PHONE_LAYOUT, ...page });
   const systemGroups = svgPages.flatMap((svg) => findGroups(parseXml(svg), 'system'));
   // The app prints bar numbers itself, at a size that does not depend on the scale of the engraving.
   for (const barNumber of systemGroups.flatMap((group) => findGroups(group, 'mNum'))) {

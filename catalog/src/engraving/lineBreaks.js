@@ -41,16 +41,20 @@ function splitUntilFitting(measures, isFitting) {
 }
 
 /**
- * Returns the MEI with a line break before each phrase, halving any phrase with more than `maxOnsetCount` onsets.
+ * Returns the MEI with a line break before each phrase, halving any phrase of more than `maxColumnCount` columns
+ * (onsets, accidentals and bar lines).
  * Verovio's own breaks fill each line, which cuts phrases and often leaves one bar on the last line.
  */
-export function insertLineBreaks(mei, timemap, maxOnsetCount) {
+export function insertLineBreaks(mei, timemap, maxColumnCount) {
   const meiDocument = parseXml(mei);
   const onsetCounts = countOnsetsByMeasureId(timemap);
   const widthFactor = findElements(meiDocument, 'syl').length > 0 ? LYRIC_WIDTH_FACTOR : 1;
-  const countOnsets = (measures) =>
-    measures.reduce((sum, measure) => sum + (onsetCounts.get(measure.getAttribute('xml:id')) ?? 0), 0);
-  const isFitting = (measures) => widthFactor * countOnsets(measures) <= maxOnsetCount;
+  const countColumns = (measure) => {
+    const onsetCount = onsetCounts.get(measure.getAttribute('xml:id')) ?? 0;
+    const accidentalCount = findElements(measure, 'accid').filter((accid) => accid.hasAttribute('accid')).length;
+    return widthFactor * onsetCount + accidentalCount + 1;
+  };
+  const isFitting = (measures) => measures.reduce((sum, measure) => sum + countColumns(measure), 0) <= maxColumnCount;
   const lines = groupPhrases(findElements(meiDocument, 'measure')).flatMap((phrase) =>
     splitUntilFitting(phrase, isFitting),
   );

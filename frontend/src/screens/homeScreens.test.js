@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderScreen, watchQuery } from '../../tests/renderScreen';
 import { buildAssignment, buildAttempt } from '../../tests/homeworkRecords';
-import { chooseRadio, fillField, pressButton } from '../../tests/interactions';
+import { chooseRadio, fillField, pressButton } from '../../tests/userActions';
 import { buildParentLink, buildTeacherLink } from '../../tests/records';
 
 const SECOND_STUDENT = { studentId: 'student-2', studentName: 'Sofía Reyes' };

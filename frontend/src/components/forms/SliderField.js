@@ -52,7 +52,8 @@ export default function SliderField({ label, valueText, value, min, max, step = 
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TARGET_SIZE },
+  // The touch target is taller than the track, and overlaps the gap below.
+  slider: { height: MIN_TARGET_SIZE, marginBottom: -6 },
   markerTrack: { position: 'absolute', top: 14, left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 },
   marker: { width: 4, height: 16, marginLeft: -2, borderRadius: 2 },
 });

@@ -49,7 +49,7 @@ export default function GoalFields({ form, content }) {
   const isScored = !content || isScoredContent(content);
   return (
     <>
-      <Panel style={isScored && { gap: 4, paddingBottom: 4 }}>
+      <Panel>
         {isScored && (
           <FormField
             form={form}

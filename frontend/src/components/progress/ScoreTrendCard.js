@@ -16,6 +16,7 @@ export default function ScoreTrendCard({ attempts, targetScore, now }) {
     .slice(0, MAX_POINT_COUNT)
     .reverse();
   if (points.length === 0) return null;
+  const isOnePiece = points.every((attempt) => attempt.contentId === points[0].contentId);
   const gain = points.at(-1).total - points[0].total;
   return (
     <Panel>
@@ -23,7 +24,7 @@ export default function ScoreTrendCard({ attempts, targetScore, now }) {
         <AppText role="heading" bold>
           {t('chart.title')}
         </AppText>
-        {gain > 0 && <StatusPill tone="green" label={t('chart.gain', { gain, count: points.length })} />}
+        {isOnePiece && gain > 0 && <StatusPill tone="green" label={t('chart.gain', { gain, count: points.length })} />}
       </Row>
       <ScoreHistoryChart
         scores={points.map((attempt) => attempt.total)}

@@ -1,5 +1,5 @@
 import { renderAsync, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../tests/interactions';
+import { pressButton } from '../../../tests/userActions';
 import '../../locales/i18n';
 import ThemeProvider from '../../styles/ThemeProvider';
 import AppText from './AppText';

@@ -1,6 +1,6 @@
 import { queryAssignment, queryOpenAssignments, queryPastAssignments } from '../../api/assignmentService';
 import { queryAttempt, queryRecentAttempts } from '../../api/attemptService';
-import { queryChildrenOfParent, queryStudentsOfTeacher, queryTeachersOfStudent } from '../../api/peopleService';
+import { queryStudentsOfTeacher, queryTeachersOfStudent } from '../../api/peopleService';
 import useLiveQuery from '../useLiveQuery';
 import usePagedQuery from '../usePagedQuery';
 import useSession from '../useSession';
@@ -29,10 +29,6 @@ export function useRecentAttempts(studentId) {
 
 export function useStudentLinks() {
   return useLiveQuery(queryStudentsOfTeacher(useSession().userId));
-}
-
-export function useChildLinks() {
-  return useLiveQuery(queryChildrenOfParent(useSession().userId));
 }
 
 export function useTeacherLinks(studentId) {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../tests/renderScreen';
 import { buildAssignment, buildAttempt, buildContent } from '../../../tests/homeworkRecords';
-import { pressButton } from '../../../tests/interactions';
+import { pressButton } from '../../../tests/userActions';
 import { audioMock } from '../../../tests/mocks/expoAudio';
 
 const FIRST_ATTEMPT = buildAttempt({ id: 'first', total: 58, recordedAt: Date.now() - 60_000 });

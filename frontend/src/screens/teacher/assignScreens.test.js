@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { callFunction, renderScreen } from '../../../tests/renderScreen';
 import { buildAssignment, buildContent } from '../../../tests/homeworkRecords';
-import { chooseRadio, fillField, pressButton } from '../../../tests/interactions';
+import { chooseRadio, fillField, pressButton } from '../../../tests/userActions';
 import { buildSubscription, buildTeacherLink } from '../../../tests/records';
 
 function listInputs(operation) {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../tests/renderScreen';
 import { buildAssignment, buildAttempt, buildContent } from '../../../tests/homeworkRecords';
-import { fillField, pressButton } from '../../../tests/interactions';
+import { fillField, pressButton } from '../../../tests/userActions';
 
 const BEST_ATTEMPT = buildAttempt({ id: 'best', total: 88 });
 const LATEST_ATTEMPT = buildAttempt({ id: 'latest', total: 61 });

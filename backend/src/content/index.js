@@ -29,7 +29,7 @@ export default {
   jobs: { failStuckContent: { schedule: 'every 1 minutes', run: failStuckContent } },
   functions: {
     processContent: (getContext) =>
-      onDocumentCreated(PROCESSING_TRIGGER_OPTIONS, ({ data }) => processContent(getContext(), convertToRecord(data))),
+      onDocumentCreated(PROCESSING_TRIGGER_OPTIONS, ({ params }) => processContent(getContext(), params.runId)),
     reprocessEditedContent: (getContext) =>
       onDocumentUpdated({ document: 'content/{contentId}', retry: true }, ({ data: { before, after } }) =>
         reprocessEditedContent(getContext(), { before: convertToRecord(before), after: convertToRecord(after) }),

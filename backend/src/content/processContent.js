@@ -3,7 +3,7 @@ import { readRecord } from '../core/firestoreRecords.js';
 import { deleteMedia, withMediaFile } from '../media/mediaFiles.js';
 import { EngineError } from '../scoring/runEngine.js';
 import { analyzeContentAudio } from './analyzeContentAudio.js';
-import { finishProcessingRun } from './processingRuns.js';
+import { finishProcessingRun, PROCESSING_RUNS } from './processingRuns.js';
 
 async function evaluateContent(context, content) {
   try {
@@ -16,10 +16,11 @@ async function evaluateContent(context, content) {
   }
 }
 
-/** Carries out `run`, `{ id, contentId }`. A repeated or concurrent delivery changes nothing. */
-export async function processContent(context, run) {
-  const content = await readRecord(context.db.doc(`content/${run.contentId}`));
-  if (content?.processingRunId !== run.id) return;
+/** Carries out the processing run `runId`. A repeated or concurrent delivery changes nothing. */
+export async function processContent(context, runId) {
+  const run = await readRecord(context.db.doc(`${PROCESSING_RUNS}/${runId}`));
+  const content = run && (await readRecord(context.db.doc(`content/${run.contentId}`)));
+  if (content?.processingRunId !== runId) return;
 
   const resultFields = await evaluateContent(context, content);
   if (await finishProcessingRun(context, run, resultFields)) return;

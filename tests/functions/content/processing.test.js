@@ -155,7 +155,7 @@ test('ignores a run that is delivered after it timed out', async () => {
   const { id, processingRunId } = await createUnprocessedUpload();
   await failStuckContent(context, TEST_NOW + PROCESSING_TIMEOUT_MS);
 
-  await processContent(context, { id: processingRunId, contentId: id });
+  await processContent(context, processingRunId);
 
   assertFields(await readContent(context, id), { processing: 'failed' });
 });

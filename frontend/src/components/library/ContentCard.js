@@ -30,7 +30,7 @@ function ContentCard({ content, onPress }) {
         subtitle={`${byline}\n${details}`}
         pill={<StatusPill {...status} />}
       />
-      {content.incipitMediaId && <ContentIncipit mediaId={content.incipitMediaId} />}
+      {content.incipitMediaId && <ContentIncipit content={content} />}
     </Panel>
   );
 }
@@ -38,5 +38,5 @@ function ContentCard({ content, onPress }) {
 export default memo(ContentCard);
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 12, gap: 4 },
+  card: { paddingVertical: 12, gap: 8 },
 });

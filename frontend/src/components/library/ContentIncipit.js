@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { useMediaJson } from '../../hooks/useMediaFile';
-import useTimeout from '../../hooks/useTimeout';
+import useIncipit from '../../hooks/library/useIncipit';
 import Incipit from '../notation/Incipit';
 
-/** A card that a fast scroll mounts only briefly downloads nothing. */
-const DOWNLOAD_DELAY_MS = 200;
-
-/** A card's first line of music, in a box whose height does not change when it arrives. */
-export default function ContentIncipit({ mediaId }) {
-  const { hasElapsed } = useTimeout(DOWNLOAD_DELAY_MS);
-  const { data: incipit, error } = useMediaJson(hasElapsed ? mediaId : null);
-  if (error) return null;
-  return <View style={styles.box}>{incipit && <Incipit incipit={incipit} />}</View>;
+/** A card's first line of music, in a box that reserves its usual height so that the list does not jump. */
+export default function ContentIncipit({ content }) {
+  const { incipit, isUnavailable } = useIncipit(content.incipitMediaId);
+  if (isUnavailable) return null;
+  const boxStyle = content.instrument === 'piano' ? styles.grandStaff : styles.singleStaff;
+  return <View style={boxStyle}>{incipit && <Incipit incipit={incipit} />}</View>;
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: 56, justifyContent: 'center' },
+  singleStaff: { minHeight: 56, justifyContent: 'center' },
+  grandStaff: { minHeight: 100, justifyContent: 'center' },
 });

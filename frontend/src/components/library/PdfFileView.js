@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { SLOW_CALL_TIMEOUT_MS } from '../../config/timeouts';
 import usePdfBridge from '../../hooks/library/usePdfBridge';
 import useAdapters from '../../hooks/useAdapters';
+import useTimeout from '../../hooks/useTimeout';
 import { useColors } from '../../styles/themeHooks';
+import PillButton from '../ui/PillButton';
 import StateMessage from '../ui/StateMessage';
 import StatusPill from '../ui/StatusPill';
 
@@ -13,19 +16,31 @@ const PAGE_URL = 'https://score.invalid/';
 const WEB_VIEW_PROPS = {
   // A URL outside the whitelist would open in the browser instead of reaching onShouldStartLoadWithRequest.
   originWhitelist: ['*'],
-  onShouldStartLoadWithRequest: ({ url }) => url === PAGE_URL,
+  onShouldStartLoadWithRequest: ({ url }) => url === PAGE_URL || url === 'about:blank',
   setSupportMultipleWindows: false,
   allowsLinkPreview: false,
   textInteractionEnabled: false,
   nestedScrollEnabled: true,
 };
 
+function LoadingOverlay({ onRetry }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { hasElapsed } = useTimeout(SLOW_CALL_TIMEOUT_MS);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.loading]}>
+      <ActivityIndicator aria-label={t('states.loading')} color={colors.primary} />
+      {hasElapsed && <PillButton variant="outlined" label={t('actions.retry')} onPress={onRetry} />}
+    </View>
+  );
+}
+
 /** Shows the PDF file at the local `uri`, with no way to share, save or print it. */
-export default function PdfFileView({ uri }) {
+export default function PdfFileView({ uri, onRetry }) {
   const { t } = useTranslation('library');
   const { WebView, pdfViewerHtml } = useAdapters();
   const colors = useColors();
-  const { webViewRef, status, position, handleMessage, handleFailure, retry } = usePdfBridge(uri);
+  const { webViewRef, status, position, handleMessage, handleFailure } = usePdfBridge(uri);
   const source = useMemo(() => ({ html: pdfViewerHtml, baseUrl: PAGE_URL }), [pdfViewerHtml]);
 
   if (status === 'failed') {
@@ -35,7 +50,7 @@ export default function PdfFileView({ uri }) {
         tone="red"
         title={t('score.failed')}
         actionLabel={t('actions.retry')}
-        onAction={retry}
+        onAction={onRetry}
       />
     );
   }
@@ -53,9 +68,7 @@ export default function PdfFileView({ uri }) {
         containerStyle={{ backgroundColor: colors.divider }}
         {...WEB_VIEW_PROPS}
       />
-      {status === 'loading' && (
-        <ActivityIndicator aria-label={t('states.loading')} color={colors.primary} style={StyleSheet.absoluteFill} />
-      )}
+      {status === 'loading' && <LoadingOverlay onRetry={onRetry} />}
       {status === 'ready' && position?.pageCount > 1 && (
         <View style={styles.position}>
           <StatusPill tone="teal" label={t('score.position', position)} />
@@ -67,5 +80,6 @@ export default function PdfFileView({ uri }) {
 
 const styles = StyleSheet.create({
   webView: { backgroundColor: 'transparent' },
+  loading: { alignItems: 'center', justifyContent: 'center', gap: 16 },
   position: { position: 'absolute', left: 8, bottom: 8, pointerEvents: 'none' },
 });

@@ -30,5 +30,5 @@ export default function ScorePanel({ content }) {
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, minHeight: 320, padding: 0 },
   score: { borderRadius: CARD_RADIUS },
-  expand: { position: 'absolute', bottom: 8, right: 8 },
+  expand: { position: 'absolute', top: 4, right: 4 },
 });

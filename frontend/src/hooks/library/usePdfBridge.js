@@ -34,12 +34,5 @@ export default function usePdfBridge(uri) {
     }
   }
 
-  return {
-    webViewRef,
-    status,
-    position,
-    handleMessage,
-    handleFailure: handlersByType.failed,
-    retry: () => setStatus('loading'),
-  };
+  return { webViewRef, status, position, handleMessage, handleFailure: handlersByType.failed };
 }

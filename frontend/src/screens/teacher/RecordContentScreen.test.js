@@ -86,7 +86,7 @@ test('lists a saved recording in the library before it is sent', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('button', { name: 'Long bows, Violin' })).toHaveTextContent(/Sending…/);
+  expect(screen.getByRole('button', { name: 'Long bows, Violin' })).toHaveTextContent(/Not sent yet/);
   expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
 });
 

@@ -5,6 +5,8 @@ import { reportFailure, requestFromApp } from './appBridge';
 
 /** Encoding a message blocks the app's JavaScript thread, so a large range is read in parts. */
 const MAX_READ_BYTES = 256 * 1024;
+/** pdf.js reads one chunk per page when it opens a file, which at its default of 64 KB can be all of a scan. */
+const RANGE_CHUNK_BYTES = 8 * 1024;
 
 class AppRangeTransport extends PDFDataRangeTransport {
   async requestDataRange(begin, end) {
@@ -31,6 +33,7 @@ export async function openPdf() {
   GlobalWorkerOptions.workerPort = worker;
   return getDocument({
     range: new AppRangeTransport(await requestFromApp('getSize'), null),
+    rangeChunkSize: RANGE_CHUNK_BYTES,
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,

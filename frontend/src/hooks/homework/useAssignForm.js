@@ -1,7 +1,7 @@
 import { addCalendarDays, formatCalendarDate, newAssignmentsSchema } from '@etudio/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { createAssignments } from '../../api/assignmentService';
-import { createId } from '../../utils/ids';
+import useRequestId from '../accounts/useRequestId';
 import useAsyncAction from '../useAsyncAction';
 import usePreference from '../usePreference';
 import useSchemaForm from '../useSchemaForm';
@@ -14,7 +14,7 @@ const DEFAULT_DAYS_UNTIL_DUE = 7;
 export default function useAssignForm({ contentId = '', studentIds = [], goal }, onAssigned) {
   const { client } = useSession();
   const [lastSettings, setLastSettings] = usePreference('lastAssignmentSettings', DEFAULT_SETTINGS);
-  const requestIdsRef = useRef({});
+  const getRequestId = useRequestId();
   const dueDate = addCalendarDays(formatCalendarDate(new Date()), DEFAULT_DAYS_UNTIL_DUE);
   const form = useSchemaForm(newAssignmentsSchema, {
     ...lastSettings,
@@ -32,11 +32,6 @@ export default function useAssignForm({ contentId = '', studentIds = [], goal },
     form.setValue('contentId', contentId, { shouldDirty: true, shouldValidate: true });
     form.setValue('barRange', null);
   }, [contentId, form]);
-
-  /** A repeat of the same request keeps its id, so that it assigns nothing twice after a lost response. */
-  function getRequestId(values) {
-    return (requestIdsRef.current[JSON.stringify(values)] ??= createId());
-  }
 
   const submission = useAsyncAction(async (values) => {
     await createAssignments(client, { requestId: getRequestId(values), ...values });

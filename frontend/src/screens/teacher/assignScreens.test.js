@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { callFunction, renderScreen } from '../../../tests/renderScreen';
 import { buildAssignment, buildContent } from '../../../tests/homeworkRecords';
 import { chooseRadio, fillField, pressButton } from '../../../tests/userActions';
@@ -90,6 +90,16 @@ describe('a new assignment', () => {
     await pressButton('Close');
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('keeps a typed note through a lapse and a renewal', async () => {
+    const { database } = await renderAssign();
+    await fillField('Note for the student', 'Long bows');
+
+    await act(async () => database.setRecords('subscriptions', [buildSubscription({ status: 'expired' })]));
+    await act(async () => database.setRecords('subscriptions', [buildSubscription()]));
+
+    expect(screen.getByDisplayValue('Long bows')).toBeOnTheScreen();
   });
 
   test('has no form for a lapsed teacher', async () => {

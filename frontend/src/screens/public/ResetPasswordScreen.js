@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import EmailField from '../../components/accounts/EmailField';
 import FormIntro from '../../components/accounts/FormIntro';
 import SubmitScreenLayout from '../../components/accounts/SubmitScreenLayout';
-import FormField from '../../components/forms/FormField';
-import { EMAIL_INPUT_PROPS } from '../../components/forms/TextField';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import ScreenLayout from '../../components/ui/ScreenLayout';
@@ -31,14 +30,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
     <SubmitScreenLayout title={t('reset.title')} submitLabel={t('reset.submit')} submission={submission}>
       <FormIntro icon="key-outline" title={t('reset.heading')} message={t('reset.intro')} />
       <Panel>
-        <FormField
-          form={form}
-          name="email"
-          label={t('fields.email')}
-          {...EMAIL_INPUT_PROPS}
-          returnKeyType="send"
-          onSubmitEditing={submission.submit}
-        />
+        <EmailField form={form} onSubmitEditing={submission.submit} />
       </Panel>
     </SubmitScreenLayout>
   );

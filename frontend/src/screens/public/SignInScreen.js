@@ -2,12 +2,11 @@ import { signInSchema } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmailField from '../../components/accounts/EmailField';
 import ForgotPasswordButton from '../../components/accounts/ForgotPasswordButton';
 import PasswordField from '../../components/accounts/PasswordField';
 import ProfileSwitcher from '../../components/accounts/ProfileSwitcher';
 import WelcomeBanner from '../../components/accounts/WelcomeBanner';
-import FormField from '../../components/forms/FormField';
-import { EMAIL_INPUT_PROPS } from '../../components/forms/TextField';
 import ActionFooter from '../../components/ui/ActionFooter';
 import AppText from '../../components/ui/AppText';
 import ErrorBanner from '../../components/ui/ErrorBanner';
@@ -39,11 +38,8 @@ export default function SignInScreen({ navigation }) {
           <OfflineBanner message={t('offline')} />
           <ProfileSwitcher />
           <Panel>
-            <FormField
+            <EmailField
               form={form}
-              name="email"
-              label={t('fields.email')}
-              {...EMAIL_INPUT_PROPS}
               textContentType="username"
               returnKeyType="next"
               onSubmitEditing={() => form.setFocus('password')}

@@ -2,6 +2,7 @@ import { formatCalendarDate, MIN_BIRTH_DATE } from '@etudio/domain';
 import { parseISO, subYears } from 'date-fns';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import EmailField from '../../components/accounts/EmailField';
 import NameField from '../../components/accounts/NameField';
 import PendingInviteList from '../../components/accounts/PendingInviteList';
 import SubmitScreenLayout from '../../components/accounts/SubmitScreenLayout';
@@ -10,7 +11,6 @@ import DateField from '../../components/forms/DateField';
 import DiscardGuard from '../../components/forms/DiscardGuard';
 import FormField from '../../components/forms/FormField';
 import InstrumentField from '../../components/forms/InstrumentField';
-import { EMAIL_INPUT_PROPS } from '../../components/forms/TextField';
 import NoticeBanner from '../../components/ui/NoticeBanner';
 import Panel from '../../components/ui/Panel';
 import useInviteForm from '../../hooks/accounts/useInviteForm';
@@ -53,15 +53,13 @@ export default function InviteScreen() {
             maxDate={today}
           />
           <FormField form={form} name="instrument" component={InstrumentField} />
-          <FormField
+          <EmailField
             key={emailField}
             form={form}
             name={emailField}
             label={t(`invite.${emailField}`)}
             hint={t(`invite.${emailField}Hint`)}
-            {...EMAIL_INPUT_PROPS}
             autoComplete="off"
-            returnKeyType="send"
             onSubmitEditing={submission.submit}
           />
         </Panel>

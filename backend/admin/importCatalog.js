@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+import { isDeepStrictEqual } from 'node:util';
 import pMap from 'p-map';
 import { buildContentFields } from '../src/content/contentRecords.js';
 import { readRecord } from '../src/core/firestoreRecords.js';
+import { withMediaFile } from '../src/media/mediaFiles.js';
 import { readCatalogFile } from './catalog/catalogFiles.js';
 import { FILE_FIELDS, parseEntry, readManifest } from './catalog/manifest.js';
 import { prepareEntry } from './catalog/prepareEntry.js';
@@ -16,6 +19,20 @@ async function readEntryFiles(directory, entry) {
   );
 }
 
+async function hasSameMusic(context, content, { notation, audio }) {
+  if (!notation) return audio.bytes.equals(await withMediaFile(context, content.referenceMediaId, readFile));
+  const storedNotation = JSON.parse(await withMediaFile(context, content.notationMediaId, readFile));
+  const listNotes = ({ notes }) => notes.map(({ midi, startSec }) => [midi, startSec]);
+  return isDeepStrictEqual(listNotes(storedNotation), listNotes(notation));
+}
+
+/** The marks of an attempt refer to notes by index, so other music under the same id would misplace them. */
+async function requireCompatibleMusic(context, content, prepared) {
+  const attempts = await context.db.collection('attempts').where('contentId', '==', content.id).limit(1).select().get();
+  if (attempts.empty || (await hasSameMusic(context, content, prepared))) return;
+  throw new Error('the music has changed, and students have attempts on it; give the new edition its own id');
+}
+
 /** Returns whether the entry was written; it is not when its fields and files equal those of the last import. */
 async function importEntry(context, entry, { directory, publisher, soundFontPath }) {
   const contentReference = context.db.doc(`content/${entry.id}`);
@@ -27,6 +44,7 @@ async function importEntry(context, entry, { directory, publisher, soundFontPath
   if (existing?.importHash === importHash) return false;
 
   const prepared = await prepareEntry(entry, files, { publisher, soundFontPath });
+  if (existing) await requireCompatibleMusic(context, existing, prepared);
   const fields = {
     source: 'publisher',
     publisher,

@@ -3,6 +3,7 @@ import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { SLOW_CALL_TIMEOUT_MS } from '../config/timeouts';
+import rejectWhenSlow from './rejectWhenSlow';
 
 const API_FUNCTION_NAME = 'etudio-api';
 
@@ -28,8 +29,15 @@ export function createClientRegistry({ options, authPersistence, configureClient
   };
 }
 
+async function refreshIdToken({ auth }) {
+  await auth.authStateReady();
+  await auth.currentUser?.getIdToken();
+}
+
 /** Runs the backend's callable named `operation` and returns its result. */
 export async function callFunction(client, operation, input = {}, timeoutMs = SLOW_CALL_TIMEOUT_MS) {
+  // The SDK's timeout excludes this refresh, and after a failed one it sends the call as if signed out.
+  await rejectWhenSlow(refreshIdToken(client));
   const callApi = httpsCallable(client.functions, API_FUNCTION_NAME, { timeout: timeoutMs });
   const { data } = await callApi({ operation, input });
   return data;

@@ -122,6 +122,26 @@ test('gives the audio of a changed score a new media id', async () => {
   assert.notEqual((await readContent(context)).referenceMediaId, referenceMediaId);
 });
 
+test('refuses other notes for an entry that has attempts', async () => {
+  const context = createContext();
+  await importEntries(context, [ENTRY]);
+  await context.db.collection('attempts').add({ contentId: ENTRY.id });
+
+  const { failures } = await importEntries(context, [ENTRY], { files: { 'etude.abc': ABC.replace('A4', 'B4') } });
+
+  assert.match(failures[0].message, /its own id/);
+});
+
+test('accepts a new level for an entry that has attempts', async () => {
+  const context = createContext();
+  await importEntries(context, [ENTRY]);
+  await context.db.collection('attempts').add({ contentId: ENTRY.id });
+
+  const { importedIds } = await importEntries(context, [{ ...ENTRY, level: 2 }]);
+
+  assert.deepEqual(importedIds, ['etude']);
+});
+
 test('keeps the media id of the audio when only the level changes', async () => {
   const context = createContext();
   await importEntries(context, [ENTRY]);

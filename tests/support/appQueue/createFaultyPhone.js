@@ -60,6 +60,7 @@ export function createFaultyPhone({ context, student, firestore, takeFault }) {
   };
 
   const client = {
+    auth: { authStateReady: async () => {} },
     firestore: Object.assign(firestore, { runStep }),
     functions: (operation, input) =>
       runStep(operation, input.mediaId, () => callAs(context, student, operation, input)),

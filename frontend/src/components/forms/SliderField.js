@@ -28,11 +28,11 @@ export default function SliderField({ label, valueText, value, min, max, step = 
           </View>
         )}
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
+          accessibilityValue={{ text: String(valueText ?? value) }}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}
-          aria-valuetext={valueText}
           value={value}
           minimumValue={min}
           maximumValue={max}

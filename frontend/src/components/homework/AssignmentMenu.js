@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getExtendedDueDate, pickGoal, useWithdrawal } from '../../hooks/homework/assignmentActions';
 import { formatLongDate } from '../../utils/dates';
 import BottomSheet from '../ui/BottomSheet';
-import ConfirmDialog from '../ui/ConfirmDialog';
+import ConfirmPrompt from '../ui/ConfirmPrompt';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 
@@ -21,6 +21,22 @@ export default function AssignmentMenu({ assignment, onDismiss }) {
   function openScreen(routeName, params) {
     onDismiss();
     navigation.navigate(routeName, params);
+  }
+
+  if (isConfirmingWithdrawal) {
+    return (
+      <BottomSheet visible title={t('menu.withdrawTitle')} onDismiss={onDismiss}>
+        <ConfirmPrompt
+          message={t('menu.withdrawMessage')}
+          confirmLabel={t('menu.withdrawConfirm')}
+          destructive
+          loading={withdrawal.isPending}
+          error={withdrawal.error}
+          onConfirm={withdrawal.run}
+          onDismiss={() => setIsConfirmingWithdrawal(false)}
+        />
+      </BottomSheet>
+    );
   }
 
   return (
@@ -53,17 +69,6 @@ export default function AssignmentMenu({ assignment, onDismiss }) {
           />
         </>
       )}
-      <ConfirmDialog
-        visible={isConfirmingWithdrawal}
-        title={t('menu.withdrawTitle')}
-        message={t('menu.withdrawMessage')}
-        confirmLabel={t('menu.withdrawConfirm')}
-        destructive
-        loading={withdrawal.isPending}
-        error={withdrawal.error}
-        onConfirm={withdrawal.run}
-        onDismiss={() => setIsConfirmingWithdrawal(false)}
-      />
     </BottomSheet>
   );
 }

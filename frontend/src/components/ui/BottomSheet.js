@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN } from '../../styles/theme';
 import { useStyles } from '../../styles/themeHooks';
 import ActionFooter from './ActionFooter';
 import IconAction from './IconAction';
+import KeyboardFrame from './KeyboardFrame';
 import SectionHeading from './SectionHeading';
 
 /** A modal sheet. Its body scrolls, unless `scrollable` is false because it brings its own list. */
@@ -13,7 +14,7 @@ export default function BottomSheet({ visible, title, onDismiss, scrollable = tr
   if (!visible) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardFrame style={styles.scrim}>
         <Pressable accessible={false} onPress={onDismiss} style={styles.dismissArea} />
         <View style={styles.sheet}>
           <View style={styles.heading}>
@@ -31,7 +32,7 @@ export default function BottomSheet({ visible, title, onDismiss, scrollable = tr
           )}
           <ActionFooter>{footer}</ActionFooter>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </Modal>
   );
 }

@@ -1,10 +1,11 @@
-import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN } from '../../styles/theme';
 import { useStyles } from '../../styles/themeHooks';
 import ActionFooter from './ActionFooter';
 import FocusedStatusBar from './FocusedStatusBar';
 import HomeGreeting from './HomeGreeting';
+import KeyboardFrame from './KeyboardFrame';
 import OfflineBanner from './OfflineBanner';
 import ShortcutRow from './ShortcutRow';
 import UnsentWritesBanner from './UnsentWritesBanner';
@@ -33,7 +34,7 @@ export default function HomeLayout(props) {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardFrame style={styles.screen}>
       <FocusedStatusBar style="light" />
       <View style={[styles.statusBarFill, { height: insets.top }]} />
       <FlatList
@@ -46,7 +47,7 @@ export default function HomeLayout(props) {
         keyboardShouldPersistTaps="handled"
       />
       <ActionFooter>{footer}</ActionFooter>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

@@ -1,7 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCREEN_CONTENT } from '../../styles/theme';
 import { useStyles } from '../../styles/themeHooks';
 import ActionFooter from './ActionFooter';
+import FormScrollView from './FormScrollView';
+import KeyboardFrame from './KeyboardFrame';
 import OfflineBanner from './OfflineBanner';
 import TopBar from './TopBar';
 
@@ -20,18 +22,16 @@ export default function ScreenLayout({
 }) {
   const styles = useStyles(createStyles);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardFrame style={styles.screen}>
       <TopBar {...topBarProps} />
       <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />
       {scrollable ? (
-        <ScrollView ref={scrollRef} contentContainerStyle={SCREEN_CONTENT} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <FormScrollView ref={scrollRef}>{children}</FormScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
       <ActionFooter>{footer}</ActionFooter>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

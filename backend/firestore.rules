@@ -173,6 +173,8 @@ service cloud.firestore {
         && changesOnly(['state'])
         && resource.data.state in ['uploading', 'failed']
         && request.resource.data.state == 'scoring';
+      // A student discards a recording whose file the server refused.
+      allow delete: if isUser('student', resource.data.studentId) && resource.data.state == 'uploading';
     }
 
     match /comments/{commentId} {

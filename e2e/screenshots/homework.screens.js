@@ -127,9 +127,10 @@ test('homework: empty states', async ({ backend, openPhone }) => {
 
 test('homework: loading states', async ({ backend, openPhone }) => {
   const page = await openPhone();
+  // Firestore's requests are never answered.
   await page.route(
     (url) => url.port === String(PORTS.firestore),
-    (route) => route.abort(),
+    () => {},
   );
   await signIn(page, await createTeacher(backend));
   await captureScreen(page, 'homework-teacher-home-loading');

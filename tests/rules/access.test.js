@@ -45,7 +45,7 @@ function describeActors(actors) {
 
 for (const policy of POLICIES) {
   const { path, fields, filterFields = [], buildNewFields = () => fields, change = { note: 'changed' } } = policy;
-  const { readers, listers = readers, creators = [], updaters = [] } = policy;
+  const { readers, listers = readers, creators = [], updaters = [], deleters = [] } = policy;
   const storeDocument = () => seedDocuments({ [path]: fields });
 
   describe(path, () => {
@@ -80,10 +80,10 @@ for (const policy of POLICIES) {
       assert.deepEqual(actors, updaters);
     });
 
-    test('nobody can delete', async () => {
+    test(`${describeActors(deleters)} can delete`, async () => {
       const actors = await listAllowedActors(storeDocument, (firestore) => deleteDoc(doc(firestore, path)));
 
-      assert.deepEqual(actors, []);
+      assert.deepEqual(actors, deleters);
     });
   });
 }

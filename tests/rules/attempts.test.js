@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_RECORDING_SEC, MAX_TEMPO_PCT, MIN_TEMPO_PCT } from '@etudio/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
 import { buildAttemptFields, PAIR, STUDIO_DOCUMENTS } from '../support/rulesDocuments.js';
 import { createFirestoreWithClaims, getFirestoreAs, seedDocuments } from '../support/rulesEnvironment.js';
 
@@ -68,6 +68,10 @@ test('denies a student who sets the state scored', () => assertFails(updateAttem
 
 test('denies a student who writes the total of their own attempt', () =>
   assertFails(updateAttempt('uploading', { state: 'scoring', total: 100 })));
+
+test('denies a student who deletes a scored attempt', async () => {
+  await assertFails(deleteDoc(doc(getFirestoreAs('student'), 'attempts/attempt-1')));
+});
 
 test("denies a teacher who lists a student's attempts for all teachers", async () => {
   const attempts = collection(getFirestoreAs('teacher'), 'attempts');

@@ -88,6 +88,7 @@ export const POLICIES = [
     fields: { ...PAIR, state: 'uploading' },
     buildNewFields: () => buildAttemptFields('attempt'),
     creators: ['student'],
+    deleters: ['student'],
     change: { state: 'scoring' },
     updaters: ['student'],
   },

@@ -1,4 +1,4 @@
-import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { isRefusal } from '../utils/errors';
 import { createDocumentOnce, fetchRecord, filterByStudent } from './documentService';
 
@@ -47,5 +47,14 @@ export async function requestScoring(client, attemptId) {
     if (!isRefusal(error)) throw error;
     const attempt = await fetchRecord(client, queryAttempt(attemptId));
     if (attempt.state === 'uploading') throw error;
+  }
+}
+
+/** Deletes an attempt that has no recording on the server. A refusal means that it was never created. */
+export async function deleteUnsentAttempt(client, attemptId) {
+  try {
+    await deleteDoc(doc(client.firestore, 'attempts', attemptId));
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
   }
 }

@@ -43,6 +43,15 @@ export function watchQuery(client, descriptor, { onData, onError }) {
   return onSnapshot(buildQuery(client, descriptor), { includeMetadataChanges: true }, handleSnapshot, onError);
 }
 
+/** Calls `onChange(isReachable)` as the listener of `descriptor` gains and loses the server. Returns an unsubscribe. */
+export function watchReachability(client, descriptor, onChange) {
+  const handleSnapshot = (snapshot) => onChange(!snapshot.metadata.fromCache);
+  // An error is an answer from the server too.
+  return onSnapshot(buildQuery(client, descriptor), { includeMetadataChanges: true }, handleSnapshot, () =>
+    onChange(true),
+  );
+}
+
 export async function fetchRecord(client, descriptor) {
   return convertToRecord(await getDocFromServer(buildQuery(client, descriptor)));
 }

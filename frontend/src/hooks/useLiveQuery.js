@@ -1,8 +1,18 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { watchQuery } from '../api/documentService';
-import { getQueryKey, releaseQuery, retainQuery, selectQueryData, storeQueryResult } from '../store/cache/cacheSlice';
+import {
+  getQueryKey,
+  releaseQuery,
+  removeQueryResult,
+  retainQuery,
+  selectQueryData,
+  storeQueryResult,
+} from '../store/cache/cacheSlice';
+import { isRefusal } from '../utils/errors';
 import useSession from './useSession';
+
+const RETRY_DELAY_MS = 30_000;
 
 /**
  * Listens to a query descriptor (null for none) while the component is mounted. Returns `{ data, error, retry }`.
@@ -17,23 +27,34 @@ export default function useLiveQuery(queryDescriptor) {
   const [failure, setFailure] = useState(null);
   const [retryCount, setRetryCount] = useState(0);
 
+  const retryQuery = useCallback(() => {
+    setFailure(null);
+    setRetryCount((count) => count + 1);
+  }, []);
+
   useEffect(() => {
     if (!descriptor) return undefined;
+    let retryTimer;
+
+    // An error ends a Firestore listener.
+    function handleError(error) {
+      setFailure({ descriptor, error });
+      if (isRefusal(error)) dispatch(removeQueryResult(key));
+      else retryTimer = setTimeout(retryQuery, RETRY_DELAY_MS);
+    }
+
     dispatch(retainQuery(key));
     const unsubscribe = watchQuery(client, descriptor, {
       onData: (result) => dispatch(storeQueryResult(descriptor, result)),
-      onError: (error) => setFailure({ descriptor, error }),
+      onError: handleError,
     });
     return () => {
       unsubscribe();
+      clearTimeout(retryTimer);
       dispatch(releaseQuery(key));
     };
-  }, [client, descriptor, dispatch, key, retryCount]);
+  }, [client, descriptor, dispatch, key, retryCount, retryQuery]);
 
-  function retryQuery() {
-    setFailure(null);
-    setRetryCount(retryCount + 1);
-  }
-
-  return { data, error: failure?.descriptor === descriptor ? failure.error : null, retry: retryQuery };
+  const error = failure?.descriptor === descriptor ? failure.error : null;
+  return { data: error && isRefusal(error) ? undefined : data, error, retry: retryQuery };
 }

@@ -4,6 +4,7 @@ import { watchSignOut } from '../api/credentialService';
 import { selectQueryData, storeQueryResult } from './cache/cacheSlice';
 import createProfileManager from './createProfileManager';
 
+jest.mock('../api/documentService', () => ({ watchReachability: () => () => {} }));
 jest.mock('../api/credentialService', () => ({ signOutClient: jest.fn(), watchSignOut: jest.fn() }));
 
 const PARENT = { userId: 'parent-1', role: 'parent' };

@@ -14,6 +14,7 @@ import StatusPill from '../ui/StatusPill';
 
 const ICONS_BY_KIND = {
   attempt: 'mic-outline',
+  attemptDeletion: 'trash-outline',
   attemptRetry: 'refresh-outline',
   comment: 'chatbox-ellipses-outline',
   content: 'mic-outline',

@@ -27,6 +27,8 @@ export default function AttemptRow({ attempt, title, now }) {
   const [isPlayerOpen, setIsPlayerOpen] = useState(false);
   const { id: attemptId, assignmentId, state, total, metGoal, recordedAt } = attempt;
   const dateText = `${formatRelativeDay(recordedAt, now)}, ${formatTimeOfDay(recordedAt)}`;
+  // Until it is uploaded, a recording exists only on the student's phone.
+  const isPlayable = state !== 'uploading' || role === 'student';
   const label = t('history.recordingFrom', { date: dateText });
 
   const playButton = (
@@ -50,7 +52,7 @@ export default function AttemptRow({ attempt, title, now }) {
         }
         title={title ?? dateText}
         subtitle={joinDetails(title && dateText, describeAttempt(attempt), metGoal && t('history.goalMet'))}
-        trailing={!isPlayerOpen && playButton}
+        trailing={isPlayable && !isPlayerOpen && playButton}
         onPress={() => navigation.push(role === 'teacher' ? 'AttemptReview' : 'Result', { assignmentId, attemptId })}
       />
       {isPlayerOpen && <AttemptPlayer attempt={attempt} label={label} autoPlay />}

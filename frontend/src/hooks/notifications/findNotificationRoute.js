@@ -9,7 +9,7 @@ export default function findNotificationRoute(payload, { userId, role }) {
   const { kind, recipientId, teacherId, studentId, targetId } = payload;
   if (userId !== recipientId && userId !== studentId) return null;
   if (kind === 'message') return { name: 'Thread', params: { teacherId, studentId } };
-  if (kind === 'liveLesson') return role === 'parent' ? { name: 'Handover', params: { studentId } } : CURRENT_SCREEN;
+  if (kind === 'liveLesson') return CURRENT_SCREEN;
 
   const params = { assignmentId: targetId };
   if (role === 'teacher') return { name: 'AttemptReview', params };

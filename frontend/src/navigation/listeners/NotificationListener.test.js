@@ -50,7 +50,7 @@ describe('taps', () => {
     ['comment', 'student', { name: 'AssignmentProgress', params: ASSIGNMENT }],
     ['liveLesson', 'student', { name: 'Home' }],
     ['newAssignment', 'parent', { name: 'AssignmentProgress', params: ASSIGNMENT }],
-    ['liveLesson', 'parent', { name: 'Handover', params: { studentId: 'student-1' } }],
+    ['liveLesson', 'parent', { name: 'Home' }],
     ['goalMet', 'teacher', { name: 'AttemptReview', params: ASSIGNMENT }],
     ['message', 'teacher', { name: 'Thread', params: THREAD }],
   ])('routes %s for a %s to %j', async (kind, role, expectedRoute) => {

@@ -13,14 +13,24 @@ export const TEST_LOGINS = Object.values(ACCOUNTS).map((account) => ({
   email: getAccountEmail(account),
 }));
 
+function listAssignedPieceIds() {
+  return Object.values(HOMEWORK_PLANS).flatMap(({ assignments }) =>
+    assignments.flatMap((plan) => plan.contentId ?? []),
+  );
+}
+
 /** Creates the catalog and a studio in use, and returns its people (see seedPeople). `emailSuffix` allows several. */
 export async function seedStudio(context, { emailSuffix } = {}) {
   const people = await seedPeople(context, emailSuffix);
   const { teacher } = people;
   // One attempt goes first, so that with triggers on, the emulator has an idle process for the events of the rest.
   await submitAttempt(context, { student: people.ken, ...LIBRARY_PRACTICE });
-  const [uploads] = await Promise.all([seedUploads(context, people), importBuiltCatalog(context)]);
+  const [uploads] = await Promise.all([
+    seedUploads(context, people),
+    importBuiltCatalog(context, listAssignedPieceIds()),
+  ]);
   await Promise.all([
+    importBuiltCatalog(context),
     ...Object.entries(HOMEWORK_PLANS).map(([studentName, plan]) =>
       seedHomework(context, { teacher, student: people[studentName], uploads }, plan),
     ),

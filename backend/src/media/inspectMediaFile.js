@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { MAX_UPLOAD_BYTES } from '@etudio/domain';
 import { inspectAudioFormat } from './inspectAudioFormat.js';
 import { inspectPdfFormat } from './inspectPdfFormat.js';
@@ -19,8 +18,4 @@ export async function inspectMediaBytes(bytes, kind, extraAudioFormats = []) {
       ? await inspectPdfFormat(bytes)
       : await inspectAudioFormat(bytes, [...AUDIO_FORMATS, ...extraAudioFormats]);
   return { extension, contentType };
-}
-
-export async function inspectMediaFile(filePath, kind) {
-  return inspectMediaBytes(await readFile(filePath), kind);
 }

@@ -3,7 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { analyzeReference, inspectAudio, scoreAttempt, ScoringError } from '@etudio/scoring';
 
 async function scoreAgainstReferenceFile({ referencePath, ...options }) {
-  return scoreAttempt({ ...options, reference: JSON.parse(await readFile(referencePath, 'utf8')) });
+  const reference = JSON.parse(await readFile(referencePath, 'utf8'));
+  return scoreAttempt({ ...options, reference }).catch((error) => {
+    const isEmptyPassage = error instanceof RangeError && (options.barRange || options.timeRange);
+    throw isEmptyPassage ? new ScoringError('no-match', error.message) : error;
+  });
 }
 
 const OPERATIONS = { analyzeReference, inspectAudio, scoreAttempt: scoreAgainstReferenceFile };

@@ -101,6 +101,14 @@ test('fails silence with no-signal and does not count it', async () => {
   assertFields(await readAssignment(assignment), { status: 'assigned', attemptCount: 0 });
 });
 
+test('fails a passage that has no notes with no-match', async () => {
+  const timeRange = { startSec: 100, endSec: 110 };
+
+  const attempt = await submitAttempt(context, { assignment: await assignScale(), timeRange });
+
+  assertFields(attempt, { state: 'failed', failureReason: 'no-match' });
+});
+
 test('counts twenty concurrent attempts and finds the best of them', async () => {
   const assignment = await assignScale();
   const recordings = Array(20).fill(synthesizePerformance(SCALE_ID, { errors: { wrong: [2, 6] } }));

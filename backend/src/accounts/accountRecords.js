@@ -12,7 +12,12 @@ export function buildUserFields({ role, name, email = null, birthDate = null, ti
   };
 }
 
-export function buildTeacherLinkFields({ teacher, student, parents, instrument }, now) {
+/** Records which parent agreed to share a child's work with a teacher. `consentParentId` is null for an adult. */
+export function buildConsentFields(consentParentId, now) {
+  return { consentParentId, consentAt: consentParentId && new Date(now) };
+}
+
+export function buildTeacherLinkFields({ teacher, student, parents, instrument, consentParentId = null }, now) {
   return {
     kind: 'teacher',
     teacherId: teacher.id,
@@ -26,6 +31,7 @@ export function buildTeacherLinkFields({ teacher, student, parents, instrument }
     active: true,
     weeklyGoalDays: DEFAULT_WEEKLY_GOAL_DAYS,
     lastPracticedAt: null,
+    ...buildConsentFields(consentParentId, now),
     createdAt: new Date(now),
   };
 }

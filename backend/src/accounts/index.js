@@ -5,6 +5,7 @@ import { deleteExpiredDocuments, expireInvites } from './accountJobs.js';
 import { archiveStudent, restoreStudent } from './archiveStudent.js';
 import { createChildCode, createChildToken, redeemChildCode, signOutChild } from './childAccess.js';
 import { deleteAccount, deleteChildAccount } from './deletion/deleteAccount.js';
+import { getAccountStatus } from './deletion/getAccountStatus.js';
 import { acceptInviteWithNewAccount, acceptInviteWithOwnAccount } from './invites/acceptInvite.js';
 import { createInvite } from './invites/createInvite.js';
 import { resendInvite, revokeInvite } from './invites/manageInvite.js';
@@ -26,6 +27,7 @@ export default {
     declineParentInvite,
     deleteAccount,
     deleteChildAccount,
+    getAccountStatus,
     previewCode,
     redeemChildCode,
     requestParentInvite,

@@ -15,3 +15,8 @@ export function deleteAccount(client) {
 export function deleteChildAccount(client, studentId) {
   return callFunction(client, 'deleteChildAccount', { studentId }, DELETION_TIMEOUT_MS);
 }
+
+/** Resolves with `{ isDeleted }`. It needs no credentials. */
+export function getAccountStatus(client, userId) {
+  return callFunction(client, 'getAccountStatus', { userId });
+}

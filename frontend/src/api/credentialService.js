@@ -9,20 +9,13 @@ import {
   signOut,
   updateCurrentUser,
 } from 'firebase/auth';
-import { SLOW_CALL_TIMEOUT_MS } from '../config/timeouts';
 import { createAppError } from '../utils/errors';
+import rejectWhenSlow from './rejectWhenSlow';
+
+const CREDENTIAL_CHECK_TIMEOUT_MS = 2000;
 
 export function createAuthPersistence(storage) {
   return getReactNativePersistence(storage);
-}
-
-/** On a phone, Firebase Auth waits 60 seconds for an answer and has no option to wait less. */
-function rejectWhenSlow(promise) {
-  return new Promise((resolve, reject) => {
-    const timeoutError = createAppError('slow', `Firebase Auth did not answer in ${SLOW_CALL_TIMEOUT_MS} ms`);
-    const timer = setTimeout(() => reject(timeoutError), SLOW_CALL_TIMEOUT_MS);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 /** Runs `signIn(auth)` on the guest client, because the user's id is not known yet, then moves the user to their own. */
@@ -55,11 +48,20 @@ export function confirmPassword({ auth: { currentUser } }, password) {
   return rejectWhenSlow(reauthenticateWithCredential(currentUser, credential));
 }
 
-/** Asks the server about the client's credentials now. The SDK signs the client out when they were revoked. */
-export async function checkCredentials({ auth }) {
+async function reloadCurrentUser(auth) {
   await auth.authStateReady();
   // After a network failure, the next token refresh makes the same check.
   if (auth.currentUser) await reload(auth.currentUser).catch(() => null);
+  return auth.currentUser;
+}
+
+/**
+ * Asks the server about the client's credentials now; the SDK signs the client out when they were revoked.
+ * Resolves with false in that case, and with true when they are valid or there is no prompt answer.
+ */
+export function checkCredentials({ auth }) {
+  const timeout = new Promise((resolve) => setTimeout(() => resolve(true), CREDENTIAL_CHECK_TIMEOUT_MS));
+  return Promise.race([reloadCurrentUser(auth).then(Boolean), timeout]);
 }
 
 export function signOutClient(client) {

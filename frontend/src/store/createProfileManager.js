@@ -10,7 +10,7 @@ export default function createProfileManager(adapters) {
   const listeners = new Set();
   let snapshot = { profiles: [], session: null, error: null };
   let lastChange = Promise.resolve();
-  let stopWatchingSignOut = null;
+  let signOutUnsubscribes = [];
 
   function publishSnapshot(fields) {
     snapshot = { ...snapshot, ...fields };
@@ -22,8 +22,21 @@ export default function createProfileManager(adapters) {
     return lastChange;
   }
 
+  /** Removes any of `profiles`, open or not, that loses its credentials, and stops watching the earlier list. */
+  function watchProfiles(profiles) {
+    for (const unsubscribe of signOutUnsubscribes) unsubscribe();
+    signOutUnsubscribes = profiles.map(({ userId }) =>
+      watchSignOut(adapters.getClient(userId), () => removeProfile(userId)),
+    );
+  }
+
+  function publishProfiles(profiles, session) {
+    watchProfiles(profiles);
+    publishSnapshot({ profiles, session, error: null });
+  }
+
   async function closeSession() {
-    stopWatchingSignOut?.();
+    watchProfiles([]);
     await snapshot.session?.close();
   }
 
@@ -31,13 +44,12 @@ export default function createProfileManager(adapters) {
     await closeSession();
     const profile = profiles.find(({ userId }) => userId === activeUserId);
     const session = profile ? await openProfileSession(adapters, profile) : openGuestSession(adapters);
-    stopWatchingSignOut = profile && watchSignOut(session.client, () => removeProfile(profile.userId));
-    publishSnapshot({ profiles, session, error: null });
+    publishProfiles(profiles, session);
   }
 
   async function saveProfiles(profiles, activeUserId) {
     await writeProfileList({ profiles, activeUserId });
-    if (activeUserId === snapshot.session.userId) publishSnapshot({ profiles });
+    if (activeUserId === snapshot.session.userId) publishProfiles(profiles, snapshot.session);
     else await openSession(profiles, activeUserId);
   }
 
@@ -68,7 +80,7 @@ export default function createProfileManager(adapters) {
     start: () => enqueueChange(restoreSession).catch((error) => publishSnapshot({ error })),
     stop: () => enqueueChange(closeSession),
 
-    /** Adds a signed-in `profile`, `{ userId, role }`, to the phone when it is new, and opens it. */
+    /** Adds a signed-in `profile`, `{ userId, role, email }`, to the phone when it is new, and opens it. */
     openProfile: (profile) =>
       enqueueChange(() => saveProfiles([...omitProfile(profile.userId), profile], profile.userId)),
 

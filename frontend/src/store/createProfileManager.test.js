@@ -5,7 +5,7 @@ import { selectQueryData, storeQueryResult } from './cache/cacheSlice';
 import createProfileManager from './createProfileManager';
 
 jest.mock('../api/documentService', () => ({ watchReachability: () => () => {} }));
-jest.mock('../api/credentialService', () => ({ signOutClient: jest.fn(), watchSignOut: jest.fn() }));
+jest.mock('../api/credentialService', () => ({ signOutClient: jest.fn(), watchSignOut: jest.fn(() => () => {}) }));
 
 const PARENT = { userId: 'parent-1', role: 'parent' };
 const CHILD = { userId: 'student-1', role: 'student' };
@@ -18,7 +18,7 @@ function watchOfflineConnection(onChange) {
 
 async function startManager(...profiles) {
   const manager = createProfileManager({
-    getClient: () => ({}),
+    getClient: (userId) => ({ userId }),
     createMediaStore: () => ({}),
     files: createFakeFiles(),
     watchConnection: watchOfflineConnection,
@@ -32,6 +32,11 @@ async function startManager(...profiles) {
     cacheHomework: () => getSession().store.dispatch(storeQueryResult(HOMEWORK, [{ id: 'assignment-1' }])),
     readHomework: () => selectQueryData(getSession().store.getState(), HOMEWORK),
   };
+}
+
+function revokeCredentials({ userId }) {
+  const [, reportSignOut] = watchSignOut.mock.calls.findLast(([client]) => client.userId === userId);
+  return reportSignOut();
 }
 
 beforeEach(() => AsyncStorage.clear());
@@ -86,9 +91,16 @@ test('tells the user when a full disk cannot store a queued write', async () => 
 
 test("does not open the parent's profile when the child's credentials are revoked", async () => {
   const manager = await startManager(PARENT, CHILD);
-  const [, reportSignOut] = watchSignOut.mock.lastCall;
 
-  await reportSignOut();
+  await revokeCredentials(CHILD);
 
   expect(manager.getSession().userId).toBeNull();
+});
+
+test('removes a closed profile whose credentials are revoked, and stays in the open one', async () => {
+  const manager = await startManager(CHILD, PARENT);
+
+  await revokeCredentials(CHILD);
+
+  expect(manager.getSnapshot()).toMatchObject({ profiles: [PARENT], session: { userId: PARENT.userId } });
 });

@@ -89,3 +89,13 @@ test('tells the invited account that the invite is its own', async () => {
 
   assertFields(await previewCode(code, parent), { account: 'caller' });
 });
+
+test("records the parent's consent on the link to a second teacher", async () => {
+  const { context, parent, student, otherTeacher, sendInvite, readDocument } = await createAccountStudio();
+  const { code } = await sendInvite({ teacher: otherTeacher, email: parent.email });
+
+  await acceptAs(context, parent, { code, childId: student.id });
+
+  const link = await readDocument(`links/teacher_${otherTeacher.id}_${student.id}`);
+  assertFields(link, { consentParentId: parent.id, consentAt: context.getNow() });
+});

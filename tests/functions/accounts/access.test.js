@@ -22,7 +22,13 @@ const ROLES_BY_OPERATION = {
   revokeInvite: ['teacher'],
   signOutChild: ['parent'],
 };
-const PUBLIC_OPERATIONS = ['acceptInviteWithNewAccount', 'previewCode', 'redeemChildCode', 'requestPasswordReset'];
+const PUBLIC_OPERATIONS = [
+  'acceptInviteWithNewAccount',
+  'getAccountStatus',
+  'previewCode',
+  'redeemChildCode',
+  'requestPasswordReset',
+];
 
 const UNRELATED_CALLER_CASES = [
   ['approveParentInvite', 'otherParent', 'not-linked'],

@@ -164,3 +164,27 @@ for (const operation of ['deleteAccount', 'deleteChildAccount']) {
     await assertRefused(deletion, 'recent-sign-in-required');
   });
 }
+
+test('lets a parent remove a second parent after the inviting teacher is deleted', async () => {
+  const { context, teacher, parent, addSecondParent, countDocuments } = await createAccountStudio();
+  const { inviteId, secondParent } = await addSecondParent();
+  await callAs(context, teacher, 'deleteAccount');
+
+  await callAs(context, parent, 'declineParentInvite', { inviteId });
+
+  assert.equal(await countDocuments('links', 'parentId', secondParent.id), 0);
+});
+
+test('tells a signed-out phone that an account exists', async () => {
+  const { context, student } = await createAccountStudio();
+
+  assert.deepEqual(await callAs(context, null, 'getAccountStatus', { userId: student.id }), { isDeleted: false });
+});
+
+test('tells a signed-out phone that an account was deleted', async () => {
+  const { context, parent, student } = await createAccountStudio();
+
+  await callAs(context, parent, 'deleteAccount');
+
+  assert.deepEqual(await callAs(context, null, 'getAccountStatus', { userId: student.id }), { isDeleted: true });
+});

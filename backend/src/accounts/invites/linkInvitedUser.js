@@ -2,7 +2,12 @@
 import { getParentLinkId, getTeacherLinkId } from '@etudio/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 import { createRefusal } from '../../core/errors.js';
-import { buildParentLinkFields, buildTeacherLinkFields, buildUserFields } from '../accountRecords.js';
+import {
+  buildConsentFields,
+  buildParentLinkFields,
+  buildTeacherLinkFields,
+  buildUserFields,
+} from '../accountRecords.js';
 import { readUser } from '../authUsers.js';
 import { readStudentLinks } from '../familyLinks.js';
 import { getApprovalReference } from './inviteRecords.js';
@@ -18,16 +23,20 @@ function addTeacherLink({ db, getNow }, transaction, members) {
 }
 
 /** Links an adult or an existing child to the invite's teacher, or reopens their archived link. */
-async function linkStudent(context, transaction, { invite, student }) {
-  const { db } = context;
+async function linkStudent(context, transaction, { invite, student, consentParentId = null }) {
+  const { db, getNow } = context;
   const { teacherId, instrument } = invite;
   const teacher = await readUser(db, teacherId, transaction);
   const { teacherLinks, parentLinks } = await readStudentLinks(db, student.id, transaction);
 
   const existingLink = teacherLinks.find((link) => link.teacherId === teacherId);
   const parents = parentLinks.map((link) => ({ id: link.parentId, name: link.parentName }));
-  if (existingLink) transaction.update(db.doc(`links/${existingLink.id}`), { active: true, instrument });
-  else addTeacherLink(context, transaction, { teacher, student, parents, instrument });
+  if (existingLink) {
+    const fields = { active: true, instrument, ...buildConsentFields(consentParentId, getNow()) };
+    transaction.update(db.doc(`links/${existingLink.id}`), fields);
+  } else {
+    addTeacherLink(context, transaction, { teacher, student, parents, instrument, consentParentId });
+  }
   return student.id;
 }
 
@@ -40,7 +49,7 @@ async function linkNewChild(context, transaction, { invite, parent, studentId })
   const student = { id: studentId, ...fields };
   transaction.create(db.doc(`users/${studentId}`), fields);
   addParentLink(context, transaction, { parent, student });
-  addTeacherLink(context, transaction, { teacher, student, parents: [parent], instrument });
+  addTeacherLink(context, transaction, { teacher, student, parents: [parent], instrument, consentParentId: parent.id });
   return studentId;
 }
 
@@ -69,6 +78,6 @@ export async function linkInvitedUser(context, transaction, { invite, user, chil
   if (invite.studentId) return linkAnotherParent(context, transaction, { invite, parent: user });
 
   const child = await readUser(context.db, childId, transaction);
-  if (child) return linkStudent(context, transaction, { invite, student: child });
+  if (child) return linkStudent(context, transaction, { invite, student: child, consentParentId: user.id });
   return linkNewChild(context, transaction, { invite, parent: user, studentId: childId });
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useNameForm from '../../hooks/accounts/useNameForm';
 import useQueuedWrites from '../../hooks/useQueuedWrites';
-import { joinDetails } from '../../utils/text';
 import BottomSheet from '../ui/BottomSheet';
 import IconAction from '../ui/IconAction';
 import InitialsAvatar from '../ui/InitialsAvatar';
@@ -35,7 +34,7 @@ export default function ProfileCard({ user }) {
         <ListRow
           leading={<InitialsAvatar name={name} size={56} />}
           title={name}
-          subtitle={joinDetails(t(`roles.${user.role}`), user.email)}
+          subtitle={user.email ?? t(`roles.${user.role}`)}
           trailing={
             <IconAction
               icon="pencil"

@@ -56,7 +56,9 @@ export default function useDeviceRegistration() {
 
   useEffect(() => {
     if (!isOnline || !token) return undefined;
-    const registerProfile = ({ userId }) => addRegistration(getClient, userId, { token, platform });
-    return retryUntilSuccess(() => Promise.all(profiles.map(registerProfile)));
+    const stopFunctions = profiles.map(({ userId }) =>
+      retryUntilSuccess(() => addRegistration(getClient, userId, { token, platform })),
+    );
+    return () => stopFunctions.forEach((stopRetrying) => stopRetrying());
   }, [getClient, profiles, isOnline, token, platform]);
 }

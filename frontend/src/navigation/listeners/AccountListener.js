@@ -1,3 +1,4 @@
+import useDeletedAccountCleanup from '../../hooks/accounts/useDeletedAccountCleanup';
 import { useInviteLinks } from '../../hooks/accounts/useInviteLinks';
 import useProfileSync from '../../hooks/accounts/useProfileSync';
 import useSession from '../../hooks/useSession';
@@ -10,5 +11,6 @@ function ProfileListener() {
 export default function AccountListener() {
   const { role } = useSession();
   useInviteLinks();
+  useDeletedAccountCleanup();
   return role && <ProfileListener />;
 }

@@ -4,11 +4,13 @@ import { CHILD_PROFILE, enterPin, FAMILY_PROFILES, PARENT_PROFILE } from '../../
 import { fillField, pressButton } from '../../../tests/userActions';
 import { createFakeSecureStorage } from '../../../tests/adapters/accountAdapters';
 import { buildParentLink } from '../../../tests/records';
-import { signInWithPassword, signInWithToken } from '../../api/credentialService';
+import { checkCredentials, signInWithPassword, signInWithToken } from '../../api/credentialService';
+import NotificationListener from '../../navigation/listeners/NotificationListener';
 import { readPinRecord, savePin, verifyPin } from '../../store/accounts/parentPin';
 import { createAppError } from '../../utils/errors';
 
 jest.mock('../../api/credentialService', () => ({
+  checkCredentials: jest.fn(async () => true),
   confirmPassword: jest.fn(),
   signInWithPassword: jest.fn(),
   signInWithToken: jest.fn(),
@@ -59,6 +61,16 @@ describe('Handover', () => {
     expect(openProfile).toHaveBeenCalledWith(CHILD_PROFILE);
   });
 
+  test('signs the child in again when the stored profile was revoked', async () => {
+    checkCredentials.mockResolvedValueOnce(false);
+    callFunction.mockResolvedValue({ customToken: 'new-token' });
+    const adapters = { secureStorage: await createStorageWithPin() };
+
+    await renderHandover({ adapters, profiles: FAMILY_PROFILES });
+
+    expect(signInWithToken).toHaveBeenCalledWith(expect.any(Function), 'new-token');
+  });
+
   test('offers Retry when the first handover fails', async () => {
     callFunction.mockRejectedValue(createAppError('offline'));
 
@@ -75,6 +87,18 @@ test('Parent PIN replaces the PIN', async () => {
   await enterPin('13571357');
 
   expect(await verifyPin(secureStorage, 'parent-1', '1357')).toBe(true);
+});
+
+test("does not register the parent for alerts again while a child's registration fails", async () => {
+  callFunction.mockImplementation(async ({ userId }) => {
+    if (userId === 'student-1') throw createAppError('signed-out');
+  });
+  const adapters = { getClient: (userId) => ({ userId }) };
+  await renderScreen('parent', 'Home', { adapters, profiles: FAMILY_PROFILES, sibling: <NotificationListener /> });
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(callFunction.mock.calls.filter(([{ userId }]) => userId === 'parent-1')).toHaveLength(1);
 });
 
 describe('Unlock profile', () => {
@@ -104,6 +128,12 @@ describe('Unlock profile', () => {
     await renderUnlock(createFakeSecureStorage());
 
     expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  });
+
+  test('says when the profile has been signed out', async () => {
+    await renderScreen('student', 'UnlockProfile', { params: { userId: 'parent-1' } });
+
+    expect(screen.getByText('That profile was signed out')).toBeOnTheScreen();
   });
 
   test('removes a blocked PIN once the password opens the profile', async () => {

@@ -1,6 +1,6 @@
 import { signInSchema } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmailField from '../../components/accounts/EmailField';
 import ForgotPasswordButton from '../../components/accounts/ForgotPasswordButton';
@@ -11,6 +11,7 @@ import ActionFooter from '../../components/ui/ActionFooter';
 import AppText from '../../components/ui/AppText';
 import ErrorBanner from '../../components/ui/ErrorBanner';
 import FocusedStatusBar from '../../components/ui/FocusedStatusBar';
+import KeyboardFrame from '../../components/ui/KeyboardFrame';
 import OfflineBanner from '../../components/ui/OfflineBanner';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
@@ -29,7 +30,7 @@ export default function SignInScreen({ navigation }) {
   const { form, submit, isPending, error } = useSubmittableForm(signInSchema, EMPTY_VALUES, openWithPassword);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: colors.background }]}>
+    <KeyboardFrame style={[styles.screen, { backgroundColor: colors.background }]}>
       <FocusedStatusBar style="light" />
       <View style={{ height: insets.top, backgroundColor: colors.brand }} />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
@@ -61,7 +62,7 @@ export default function SignInScreen({ navigation }) {
         </View>
       </ScrollView>
       <ActionFooter />
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

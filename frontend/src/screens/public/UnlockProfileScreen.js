@@ -9,6 +9,7 @@ import NoticeBanner from '../../components/ui/NoticeBanner';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import ScreenLayout from '../../components/ui/ScreenLayout';
+import StateMessage from '../../components/ui/StateMessage';
 import useOtherProfiles from '../../hooks/accounts/useOtherProfiles';
 import useParentPin from '../../hooks/accounts/useParentPin';
 import useSignIn from '../../hooks/accounts/useSignIn';
@@ -55,12 +56,28 @@ function PasswordUnlock({ email, name, isPinBlocked }) {
   );
 }
 
+function SignedOutNotice() {
+  const { t } = useTranslation('accounts');
+  return (
+    <ScreenLayout title={t('profiles.title')}>
+      <StateMessage
+        icon="log-out-outline"
+        tone="amber"
+        title={t('unlock.signedOutTitle')}
+        message={t('unlock.signedOut')}
+      />
+    </ScreenLayout>
+  );
+}
+
 export default function UnlockProfileScreen({ route }) {
   const { t } = useTranslation('accounts');
   const { userId } = route.params;
+  const { profiles } = useProfiles();
   const summary = useOtherProfiles().find(({ profile }) => profile.userId === userId);
   const pin = useParentPin(userId);
   const [prefersPassword, setPrefersPassword] = useState(false);
+  if (!profiles.some((profile) => profile.userId === userId)) return <SignedOutNotice />;
   if (!summary || pin.status === 'loading') return <ScreenLayout title={t('profiles.title')} />;
 
   const { profile } = summary;

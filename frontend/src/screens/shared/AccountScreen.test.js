@@ -159,6 +159,21 @@ describe('AccountListener', () => {
     expect(session.store.getState().queue).toEqual([]);
   });
 
+  test.each([
+    { isDeleted: true, expectedQueue: [] },
+    { isDeleted: false, expectedQueue: [QUEUED_RECORDING] },
+  ])(
+    "erases a signed-out user's queue only for a deleted account: $isDeleted",
+    async ({ isDeleted, expectedQueue }) => {
+      callFunction.mockResolvedValue({ isDeleted });
+      await writeQueue('student-2', [QUEUED_RECORDING]);
+
+      await renderListener();
+
+      expect(await readQueue('student-2')).toEqual(expectedQueue);
+    },
+  );
+
   test('removes a profile whose account was deleted on another phone', async () => {
     const { database, removeProfile } = await renderListener();
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { getFirstName } from '../../../utils/names';
-import { joinDetails } from '../../../utils/text';
 import ListRow from '../../ui/ListRow';
 import Panel from '../../ui/Panel';
 import StatusPill from '../../ui/StatusPill';
@@ -18,9 +17,9 @@ export default function InviteSummary({ invite }) {
       />
       <Panel>
         <ListRow
-          title={joinDetails(studentName, t(`instruments.${instrument}`))}
+          title={t(`accept.roles.${role}`, { studentName })}
           subtitle={email}
-          pill={<StatusPill tone="teal" label={t(`roles.${role}`)} />}
+          pill={<StatusPill tone="teal" label={t(`instruments.${instrument}`)} />}
         />
       </Panel>
     </>

@@ -1,0 +1,10 @@
+import { idSchema } from '@etudio/domain';
+import { z } from 'zod';
+import { readUser } from '../authUsers.js';
+
+/** Public, because a phone that still holds a deleted user's recordings has no credentials. Ids cannot be guessed. */
+export const getAccountStatus = {
+  isPublic: true,
+  schema: z.object({ userId: idSchema }),
+  handler: async ({ db }, { input }) => ({ isDeleted: (await readUser(db, input.userId)) === null }),
+};

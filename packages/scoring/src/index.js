@@ -1,7 +1,7 @@
 import { decodeAudio } from './decode/decodeAudio.js';
 import { summarizeAudio } from './features/summarizeAudio.js';
 
-export { analyzeReference } from './reference/analyzeReference.js';
+export { analyzeReference, REFERENCE_VERSION } from './reference/analyzeReference.js';
 export { scoreAttempt } from './scoreAttempt.js';
 export { ScoringError } from './scoringError.js';
 

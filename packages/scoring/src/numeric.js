@@ -7,18 +7,27 @@ export const clampValue = (value, min, max) => Math.min(max, Math.max(min, value
 /** Maps `value` linearly to 0-1, with 0 at `zeroAt` and 1 at `oneAt`, and clamps the result. */
 export const scaleToUnit = (value, [zeroAt, oneAt]) => clampValue((value - zeroAt) / (oneAt - zeroAt), 0, 1);
 
+/** Adding 0 turns -0, which JSON cannot hold, into 0. */
 export const roundToDigits = (value, digitCount) => Math.round(value * 10 ** digitCount) / 10 ** digitCount + 0;
 
 export const convertToDecibels = (amplitudeRatio) => 20 * Math.log10(amplitudeRatio);
 
-/** Returns the pitch as a fractional MIDI number: 440 Hz is 69. */
-export const convertHzToPitch = (frequencyHz) => 69 + 12 * Math.log2(frequencyHz / 440);
+/** Applies scaleToUnit to `amplitudeRatio` in decibels. */
+export const scaleDecibels = (amplitudeRatio, rangeDb) => scaleToUnit(convertToDecibels(amplitudeRatio), rangeDb);
 
-export const convertPitchToHz = (pitch) => 440 * 2 ** ((pitch - 69) / 12);
+export function calculateRms(samples) {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index++) energy += samples[index] * samples[index];
+  return Math.sqrt(energy / samples.length) || 0;
+}
 
 /** Returns the items whose `startSec` is in [fromSec, toSec). `items` must be sorted by `startSec`. */
 export function sliceByStart(items, fromSec, toSec) {
   return items.slice(startBisector.left(items, fromSec), startBisector.left(items, toSec));
+}
+
+export function sliceAround(items, { startSec }, radiusSec) {
+  return sliceByStart(items, startSec - radiusSec, startSec + radiusSec);
 }
 
 export function calculateWeightedMedian(items, getValue, getWeight) {

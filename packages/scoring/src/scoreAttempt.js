@@ -1,41 +1,54 @@
-import { extent, median } from 'd3-array';
 import { alignEvents } from './align/alignEvents.js';
 import { groupEvents } from './align/groupEvents.js';
+import { isSamePiece } from './align/isSamePiece.js';
 import { decodeAudio } from './decode/decodeAudio.js';
+import { containsMusic } from './features/classifyAudio.js';
 import { summarizeAudio } from './features/summarizeAudio.js';
 import { judgeNotes } from './judge/judgeNotes.js';
 import { judgeTiming } from './judge/judgeTiming.js';
 import { roundToDigits } from './numeric.js';
+import { REFERENCE_VERSION } from './reference/analyzeReference.js';
 import { selectPassage } from './reference/selectPassage.js';
 import { calculateScores } from './score/calculateScores.js';
 import { createMarks } from './score/createMarks.js';
 import { ScoringError } from './scoringError.js';
-import { containsMusic } from './transcribe/containsMusic.js';
-import { transcribeAudio } from './transcribe/transcribeAudio.js';
+import { transcribeAttempt } from './transcribe/transcribeAttempt.js';
 
-const MAX_MISMATCH = 0.9;
+/** Speech or noise can agree with this many events by chance. */
+const MAX_CHANCE_MATCH_COUNT = 12;
 
+function assertValidOptions({ reference, tempoPct }) {
+  if (!(reference.version <= REFERENCE_VERSION)) {
+    throw new RangeError(`reference.version must be at most ${REFERENCE_VERSION}, received ${reference.version}`);
+  }
+  if (!(Number.isFinite(tempoPct) && tempoPct > 0))
+    throw new RangeError(`tempoPct must be a positive number, received ${tempoPct}`);
+}
+
+function assertRecognized({ samples, runs, expectedEvents, playedEvents }) {
+  const isMatch = isSamePiece(runs, expectedEvents, playedEvents);
+  if (isMatch && runs.flat().length > MAX_CHANCE_MATCH_COUNT) return;
+  if (!containsMusic(samples)) throw new ScoringError('no-signal', 'The attempt audio contains no notes');
+  if (!isMatch) throw new ScoringError('no-match', 'The notes of the attempt do not match the reference');
+}
+
+/**
+ * Scores the recording at `audioPath` against `reference` played at `tempoPct`, optionally within `barRange` or
+ * `timeRange`. Returns `{ pitch, rhythm, tempo, playedTempoPct, noteMarks, durationSec, waveform }`.
+ */
 export async function scoreAttempt({ audioPath, reference, tempoPct, barRange, timeRange }) {
-  const { profile } = reference;
+  assertValidOptions({ reference, tempoPct });
   const expectedNotes = selectPassage(reference, { barRange, timeRange });
   const samples = await decodeAudio(audioPath);
-  const getClearPitch = (note) => (note.confidence >= 0.5 ? note.pitch : undefined);
-  const [lowest, highest] = extent(expectedNotes, getClearPitch);
-  const range = profile.isOctaveFree
-    ? {}
-    : { minPitch: Math.min(lowest - 2, Math.max(profile.minPitch, lowest - 7)), maxPitch: highest + 12 };
-  let playedNotes = transcribeAudio(samples, { ...profile, ...range });
-  if (profile.isOctaveFree) {
-    const shift = 12 * Math.round((median(expectedNotes, getClearPitch) - median(playedNotes, getClearPitch)) / 12);
-    playedNotes = playedNotes.map((note) => ({ ...note, pitch: note.pitch + shift }));
-  }
-  const alignment = alignEvents(groupEvents(expectedNotes), groupEvents(playedNotes), 100 / tempoPct);
-  if (!(alignment.mismatch <= MAX_MISMATCH)) {
-    if (!containsMusic(samples)) throw new ScoringError('no-signal', 'The attempt audio contains no notes');
-    throw new ScoringError('no-match', 'The notes of the attempt do not match the reference');
-  }
-  const runs = alignment.runs.map(judgeTiming);
-  const verdicts = judgeNotes(expectedNotes, playedNotes, runs);
+  const { playedNotes, profile } = transcribeAttempt(samples, reference.profile, expectedNotes);
+
+  const expectedEvents = groupEvents(expectedNotes);
+  const playedEvents = groupEvents(playedNotes);
+  const alignment = alignEvents(expectedEvents, playedEvents, 100 / tempoPct);
+  assertRecognized({ samples, runs: alignment.runs, expectedEvents, playedEvents });
+
+  const runs = judgeTiming(alignment.runs);
+  const verdicts = judgeNotes({ expectedNotes, playedNotes, runs, profile });
   return {
     ...calculateScores({ verdicts, runs, tempoPct }),
     playedTempoPct: roundToDigits(100 / alignment.timeScale, 1),

@@ -1,42 +1,40 @@
-import { bisector, least, median, sum } from 'd3-array';
+import { bisector, least } from 'd3-array';
+import { isProbable } from '../evidence.js';
 import { clampValue } from '../numeric.js';
 import { searchAlignment } from './searchAlignment.js';
-import { estimateLocalTimeScale, listTimeScales } from './timeScale.js';
+import { estimateLocalTimeScale, estimateTimeScale } from './timeScale.js';
 
+const MIN_TIME_SCALE = 0.25;
+const MAX_TIME_SCALE = 5;
 const playedBisector = bisector((match) => match.played.startSec);
 
 function splitRuns(matches, defaultScale) {
   const runs = [];
   for (const match of matches) {
     if (match.isJump || runs.length === 0) runs.push([]);
-    runs.at(-1).push(match);
+    // Two weak onsets match by chance, and would pull the tempo toward the one that the search assumed.
+    if (isProbable(match.expected) || isProbable(match.played)) runs.at(-1).push(match);
   }
-  return runs.map((run) =>
-    run.map((match, index) => ({ ...match, timeScale: estimateLocalTimeScale(run, index) ?? defaultScale })),
-  );
+  return runs
+    .filter((run) => run.length > 0)
+    .map((run) =>
+      run.map((match, index) => ({ ...match, timeScale: estimateLocalTimeScale(run, index) ?? defaultScale })),
+    );
 }
 
-function measureSpan(events) {
-  const clearEvents = events.filter((event) => event.confidence >= 0.5);
-  return clearEvents.at(-1)?.startSec - clearEvents[0]?.startSec;
-}
+const measureSpan = (events) => events.findLast(isProbable)?.startSec - events.find(isProbable)?.startSec;
 
+/**
+ * Returns `{ runs, timeScale }`. A run is the matches between two jumps, each with its local `timeScale`.
+ * The first search assumes a constant tempo, and the last follows the tempo curve that the first one found.
+ */
 export function alignEvents(expectedEvents, playedEvents, requestedScale) {
-  const spanScale = clampValue(measureSpan(playedEvents) / measureSpan(expectedEvents) || requestedScale, 0.25, 5);
-  const first = least(
-    [requestedScale, spanScale].map((scale) => searchAlignment(expectedEvents, playedEvents, () => scale)),
-    (alignment) => alignment.cost,
-  );
-  const guide = splitRuns(first.matches, requestedScale).flat();
-  const { matches, pathCost } = searchAlignment(
-    expectedEvents,
-    playedEvents,
-    (playedSec) => guide[playedBisector.center(guide, playedSec)]?.timeScale ?? requestedScale,
-  );
-  const runs = splitRuns(matches, requestedScale);
-  return {
-    runs,
-    timeScale: median(runs.flatMap(listTimeScales)) ?? requestedScale,
-    mismatch: pathCost / sum(playedEvents, (event) => event.confidence),
-  };
+  const spanRatio = measureSpan(playedEvents) / measureSpan(expectedEvents) || requestedScale;
+  const constantScales = [requestedScale, clampValue(spanRatio, MIN_TIME_SCALE, MAX_TIME_SCALE)];
+  const drafts = constantScales.map((scale) => searchAlignment(expectedEvents, playedEvents, () => scale));
+  const tempoCurve = splitRuns(least(drafts, (draft) => draft.cost).matches, requestedScale).flat();
+  const getTimeScale = (playedSec) =>
+    tempoCurve[playedBisector.center(tempoCurve, playedSec)]?.timeScale ?? requestedScale;
+  const runs = splitRuns(searchAlignment(expectedEvents, playedEvents, getTimeScale).matches, requestedScale);
+  return { runs, timeScale: estimateTimeScale(runs) ?? requestedScale };
 }

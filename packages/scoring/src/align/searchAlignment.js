@@ -1,37 +1,94 @@
 // Event-level score following with insertions, deletions, repeats and skips, decoded by Viterbi beam search
 // (after Nakamura, Nakamura and Sagayama, "Real-time audio-to-score alignment of music performances containing
 // errors and arbitrary repeats and skips", 2016). Time is linear in the number of played events.
-import { cumsum, least } from 'd3-array';
-import { measureSimilarity } from './comparePitches.js';
+import { cumsum, least, range } from 'd3-array';
+import { isProbable } from '../evidence.js';
+import { measureSimilarity } from './measureSimilarity.js';
 
-// Costs are in units of one missed or extra event.
-const MISMATCH_COST = 1.3;
+// An extra event costs its confidence. A missed one costs as much: MISSED_COST plus the lost PROGRESS_REWARD.
+const PROGRESS_REWARD = 0.4;
+const MISSED_COST = 1 - PROGRESS_REWARD;
+const MISMATCH_COST = 1.1;
 const WEAK_ONSET_COST = 0.4;
-const MAX_TIMING_COST = 0.8;
-const TIMING_WEIGHT = 0.25;
 const JUMP_COST = 2.5;
-const UNPLAYED_COST = 0.2;
+const TIMING_WEIGHT = 0.35;
+/** A pause of any length. */
+const MAX_TIMING_COST = 1.5;
+/** For returning to the beat after one mistimed event. */
+const RECOVERY_COST = 0.1;
 const TIMING_JITTER_SEC = 0.05;
-const TEMPO_JITTER = 0.1;
+const TEMPO_JITTER = 0.05;
 const BEAM_WIDTH = 24;
 const MAX_MISSED_WEIGHT = 3.5;
-const MAX_STEP_EVENTS = 16;
+const MAX_STEP_EVENTS = 32;
 const JUMP_RADIUS_EVENTS = 100;
 
-function calculateTimingCost(playedSec, expectedSec) {
-  const deviation = (playedSec - expectedSec) / (TIMING_JITTER_SEC + TEMPO_JITTER * expectedSec);
+/** The negative log-likelihood of a Cauchy-distributed interval error. */
+function calculateIntervalCost(from, { expected, played }, timeScale) {
+  const expectedSec = timeScale * (expected.startSec - from.expected.startSec);
+  const errorSec = played.startSec - from.played.startSec - expectedSec;
+  const deviation = errorSec / (TIMING_JITTER_SEC + TEMPO_JITTER * expectedSec);
   return Math.min(MAX_TIMING_COST, TIMING_WEIGHT * Math.log1p(deviation ** 2));
 }
 
-function listMatches(lastMatch) {
+function calculateTimingCost(previous, pair, timeScale) {
+  if (!previous.played) return 0;
+  const cost = calculateIntervalCost(previous, pair, timeScale);
+  if (previous.isJump || !previous.previous.played) return cost;
+  return Math.min(cost, calculateIntervalCost(previous.previous, pair, timeScale) + RECOVERY_COST);
+}
+
+/** Returns the summed confidence of the expected events strictly between two indexes. */
+const sumWeightBetween = ({ weightBefore }, fromIndex, toIndex) => weightBefore[toIndex] - weightBefore[fromIndex + 1];
+
+/** Returns the events near `index`, and the first event, from which a student often starts again. */
+function listJumpTargets({ events, firstIndex }, index) {
+  const nearby = range(Math.max(0, index - JUMP_RADIUS_EVENTS), Math.min(events.length, index + JUMP_RADIUS_EVENTS));
+  return [firstIndex, ...nearby.filter((target) => isProbable(events[target]))];
+}
+
+/** Returns a Map from each expected index that `played` can match to the cheapest way of arriving there. */
+function findArrivals(passage, beam, played, timeScale) {
+  const arrivals = new Map();
+  function offerArrival(index, cost, previous, isJump) {
+    if (!arrivals.has(index) || cost < arrivals.get(index).cost) arrivals.set(index, { cost, previous, isJump });
+  }
+  for (const { cost, match } of beam) {
+    const endIndex = Math.min(passage.events.length, match.index + 1 + MAX_STEP_EVENTS);
+    for (let index = match.index + 1; index < endIndex; index++) {
+      const missedWeight = sumWeightBetween(passage, match.index, index);
+      if (missedWeight > MAX_MISSED_WEIGHT) break;
+      const timingCost = calculateTimingCost(match, { expected: passage.events[index], played }, timeScale);
+      offerArrival(index, cost + MISSED_COST * missedWeight + timingCost, match, false);
+    }
+  }
+  if (isProbable(played)) {
+    const [{ cost, match }] = beam;
+    for (const index of listJumpTargets(passage, match.index)) offerArrival(index, cost + JUMP_COST, match, true);
+  }
+  return arrivals;
+}
+
+function advanceBeam(passage, beam, played, timeScale) {
+  const hypotheses = beam.map(({ cost, match }) => ({ cost: cost + played.confidence, match }));
+  for (const [index, { cost, previous, isJump }] of findArrivals(passage, beam, played, timeScale)) {
+    const expected = passage.events[index];
+    const similarity = measureSimilarity(expected, played);
+    const matchCost =
+      MISMATCH_COST * (1 - similarity) + WEAK_ONSET_COST * Math.abs(expected.confidence - played.confidence);
+    const reward = index > previous.furthestIndex ? PROGRESS_REWARD * expected.confidence : 0;
+    const furthestIndex = Math.max(index, previous.furthestIndex);
+    const match = { index, furthestIndex, previous, expected, played, similarity, isJump };
+    hypotheses.push({ cost: cost + matchCost - reward, match });
+  }
+  return hypotheses.sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
+}
+
+function traceMatches(lastMatch) {
   const matches = [];
   for (let match = lastMatch; match.previous; match = match.previous) {
-    matches.push({
-      expected: match.expected,
-      played: match.played,
-      similarity: match.similarity,
-      isJump: match.isJump,
-    });
+    const { expected, played, similarity, isJump } = match;
+    matches.push({ expected, played, similarity, isJump });
   }
   return matches.reverse();
 }
@@ -40,54 +97,14 @@ function listMatches(lastMatch) {
  * Returns `{ cost, matches }`. A match is `{ expected, played, similarity, isJump }`, in played order.
  * `getTimeScale(playedSec)` gives the attempt seconds per reference second.
  */
-export function searchAlignment(expectedEvents, playedEvents, getTimeScale) {
-  const weightBefore = cumsum([0, ...expectedEvents.map((event) => event.confidence)]);
-  const sumWeightBetween = (fromIndex, toIndex) => Math.max(0, weightBefore[toIndex] - weightBefore[fromIndex + 1]);
-  let beam = [{ cost: 0, match: { index: -1, previous: null } }];
+export function searchAlignment(events, playedEvents, getTimeScale) {
+  const weightBefore = cumsum([0, ...events.map((event) => event.confidence)]);
+  const passage = { events, weightBefore, firstIndex: events.findIndex(isProbable) };
+  let beam = [{ cost: 0, match: { index: passage.firstIndex - 1, furthestIndex: -1, previous: null, played: null } }];
+  for (const played of playedEvents) beam = advanceBeam(passage, beam, played, getTimeScale(played.startSec));
 
-  for (const played of playedEvents) {
-    const timeScale = getTimeScale(played.startSec);
-    const arrivals = new Map();
-    const offer = (index, cost, previous, isJump) => {
-      if (!(arrivals.get(index)?.cost <= cost)) arrivals.set(index, { cost, previous, isJump });
-    };
-    for (const { cost, match } of beam) {
-      const endIndex = Math.min(expectedEvents.length, match.index + 1 + MAX_STEP_EVENTS);
-      for (let index = match.index + 1; index < endIndex; index++) {
-        const missedWeight = sumWeightBetween(match.index, index);
-        if (missedWeight > MAX_MISSED_WEIGHT) break;
-        const timingCost = match.previous
-          ? calculateTimingCost(
-              played.startSec - match.played.startSec,
-              timeScale * (expectedEvents[index].startSec - match.expected.startSec),
-            )
-          : 0;
-        offer(index, cost + missedWeight + timingCost, match, false);
-      }
-    }
-    if (played.confidence >= 0.5) {
-      const [{ cost, match }] = beam;
-      const endIndex = Math.min(expectedEvents.length, match.index + JUMP_RADIUS_EVENTS);
-      for (let index = Math.max(0, match.index - JUMP_RADIUS_EVENTS); index < endIndex; index++) {
-        if (expectedEvents[index].confidence >= 0.5)
-          offer(index, cost + JUMP_COST + UNPLAYED_COST * sumWeightBetween(match.index, index), match, true);
-      }
-    }
-    const hypotheses = beam.map(({ cost, match }) => ({ cost: cost + played.confidence, match }));
-    for (const [index, { cost, previous, isJump }] of arrivals) {
-      const expected = expectedEvents[index];
-      const similarity = measureSimilarity(expected, played);
-      const matchCost =
-        MISMATCH_COST * (1 - similarity) + WEAK_ONSET_COST * Math.abs(expected.confidence - played.confidence);
-      hypotheses.push({ cost: cost + matchCost, match: { index, previous, expected, played, similarity, isJump } });
-    }
-    beam = hypotheses.sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
-  }
-
-  const getFinalCost = ({ cost, match }) => {
-    const remainingWeight = sumWeightBetween(match.index, expectedEvents.length);
-    return cost + Math.min(remainingWeight, JUMP_COST + UNPLAYED_COST * remainingWeight);
-  };
+  const getFinalCost = ({ cost, match }) =>
+    cost + Math.min(JUMP_COST, MISSED_COST * sumWeightBetween(passage, match.index, events.length));
   const best = least(beam, getFinalCost);
-  return { cost: getFinalCost(best), pathCost: best.cost, matches: listMatches(best.match) };
+  return { cost: getFinalCost(best), matches: traceMatches(best.match) };
 }

@@ -1,11 +1,11 @@
 import decode from '@audio/decode';
 import { decoder as createAacDecoder } from '@audio/decode-aac';
 import detectAudioType from 'audio-type';
-import { BufferSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import { BufferSource, EncodedPacketSink, FLAC, Input, MP3, MP4, QTFF, WEBM } from 'mediabunny';
 
-const CHUNK_BYTE_COUNT = 16 * 1024;
-/** Encoder delay and padding make a complete track slightly shorter than its header declares. */
-const TRUNCATION_TOLERANCE_SEC = 0.25;
+const CHUNK_BYTE_COUNT = 8 * 1024;
+/** A writer that cannot seek leaves a RIFF size at or above this value. */
+const UNKNOWN_RIFF_SIZE = 0x7fff0000;
 
 async function* splitBytes(bytes) {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
@@ -13,36 +13,46 @@ async function* splitBytes(bytes) {
   }
 }
 
+async function openAudioTrack(bytes, formats) {
+  const container = new Input({ source: new BufferSource(bytes), formats });
+  return (await container.canRead()) ? container.getPrimaryAudioTrack() : null;
+}
+
 /** Phones write the MP4 index last, which makes a stream decoder return the whole recording as one chunk. */
-async function* decodeAacTrack(track) {
+async function* decodeAacPackets(track) {
   const { description } = await track.getDecoderConfig();
-  const declaredSec = await track.computeDuration();
-  const primingSec = Math.max(0, -(await track.getFirstTimestamp()));
-  const decoder = await createAacDecoder({ asc: description, gapless: { start: primingSec, duration: declaredSec } });
-  let decodedSec = 0;
+  const gapless = { start: Math.max(0, -(await track.getFirstTimestamp())), duration: await track.computeDuration() };
+  const decoder = await createAacDecoder({ asc: description, gapless });
   try {
     for await (const packet of new EncodedPacketSink(track).packets()) {
-      decodedSec = packet.timestamp + packet.duration;
       const chunk = decoder.decode(packet.data);
       if (chunk.channelData.length > 0) yield chunk;
     }
   } finally {
     decoder.free();
   }
-  if (decodedSec < declaredSec - TRUNCATION_TOLERANCE_SEC) {
-    throw new Error(`the file is truncated at ${decodedSec.toFixed(1)} of ${declaredSec.toFixed(1)} seconds`);
+}
+
+/** WAV readers derive the duration from the file size, so only the RIFF size shows a truncation. */
+function assertCompleteWav(bytes) {
+  const riffSize = new DataView(bytes.buffer).getUint32(4, true);
+  if (riffSize > bytes.length && riffSize < UNKNOWN_RIFF_SIZE) {
+    throw new Error(`the file is truncated at ${bytes.length} of ${riffSize} bytes`);
   }
+}
+
+/** Returns the duration in seconds that the file's header declares, or null if it declares none. */
+export async function readDeclaredDuration(bytes) {
+  const container = { m4a: [MP4, QTFF], mp3: [MP3], flac: [FLAC], webm: [WEBM] }[detectAudioType(bytes)];
+  const track = container && (await openAudioTrack(bytes, container));
+  return track ? track.getDurationFromMetadata() : null;
 }
 
 /** Yields short `{ channelData, sampleRate }` chunks of an encoded file. The format is detected from `bytes`. */
 export async function* readPcmChunks(bytes) {
-  const container = new Input({ source: new BufferSource(bytes), formats: [MP4, QTFF] });
-  const track = (await container.canRead()) ? await container.getPrimaryAudioTrack() : null;
-  if (track && (await track.getCodec()) === 'aac') {
-    yield* decodeAacTrack(track);
-    return;
-  }
   const format = detectAudioType(bytes);
   if (!format) throw new Error('the content is not in a supported audio format');
-  yield* decode(splitBytes(bytes), format);
+  if (format === 'wav') assertCompleteWav(bytes);
+  const track = await openAudioTrack(bytes, [MP4, QTFF]);
+  yield* (await track?.getCodec()) === 'aac' ? decodeAacPackets(track) : decode(splitBytes(bytes), format);
 }

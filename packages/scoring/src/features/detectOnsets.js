@@ -6,7 +6,7 @@ import { countFrames, createSpectrumAnalyzer, FRAME_SEC } from './spectrum.js';
 const FLUX_WINDOW_SEC = 0.042;
 const LAG_FRAMES = 2;
 /** The logarithm is linear below this fraction of the recording's loud partials, which suppresses noise. */
-const COMPRESSION_KNEE = 0.02;
+const COMPRESSION_KNEE = 0.007;
 const LEVEL_STRIDE_FRAMES = 10;
 /** Attacks less than 50 ms apart are heard as one chord. */
 const PEAK_RADIUS_FRAMES = 5;

@@ -1,20 +1,23 @@
 // Multiple-F0 estimation by iterative harmonic summation and cancellation, with a spectral smoothness constraint
 // (Klapuri, "Multiple fundamental frequency estimation based on harmonicity and spectral smoothness", 2003).
-import { convertHzToPitch, convertPitchToHz } from '../numeric.js';
+import { convertHzToPitch, convertPitchToHz } from '../pitch.js';
 
-const HARMONIC_COUNT = 14;
-const HARMONIC_DECAY = 0.5;
-const HARMONIC_WEIGHTS = Array.from({ length: HARMONIC_COUNT + 1 }, (_, harmonic) => harmonic ** -HARMONIC_DECAY);
+const HARMONIC_COUNT = 18;
+const createWeights = (decay) => Array.from({ length: HARMONIC_COUNT + 1 }, (_, harmonic) => harmonic ** -decay);
+/** The upper harmonics of a chord's notes coincide, so the lower ones count most. A plucked spectrum is uneven. */
+export const CHORD_MODEL = { maxPitchCount: 8, weights: createWeights(0.7), maxNeighborRatio: 6 };
+/** A bowed chord and the reverberation of the previous note. Flat weights tolerate a weak fundamental. */
+export const MELODY_MODEL = { maxPitchCount: 4, weights: createWeights(0.3), maxNeighborRatio: 3 };
 /** A third of a semitone. */
 const FREQUENCY_TOLERANCE = 0.02;
 /** Phone microphones and small instrument bodies attenuate fundamentals below this frequency. */
 export const LOW_CUTOFF_HZ = 220;
 const SEED_PEAK_COUNT = 4;
 const MAX_SEED_HARMONIC = 6;
-const MISSING_FUNDAMENTAL_FACTOR = 0.5;
+const MISSING_FUNDAMENTAL_FACTOR = 0.75;
 
 /** Returns the peaks indexed by harmonic number. Each match updates the spacing, which follows a stiff string's stretch. */
-function collectPartials(peaks, fundamentalHz) {
+export function collectPartials(peaks, fundamentalHz) {
   const partials = new Array(HARMONIC_COUNT + 2).fill(null);
   let spacingHz = fundamentalHz;
   for (const peak of peaks) {
@@ -32,7 +35,7 @@ function collectPartials(peaks, fundamentalHz) {
 const getAmplitude = (partial) => (partial ? partial.amplitude : 0);
 
 /** A partial counts only as far as its neighbors support it, so a subharmonic of a real note scores nothing. */
-function calculateSalience(partials, fundamentalHz) {
+function calculateSalience(partials, fundamentalHz, { weights, maxNeighborRatio }) {
   let salience = Math.sqrt(getAmplitude(partials[1]));
   for (let harmonic = 2; harmonic <= HARMONIC_COUNT; harmonic++) {
     if (!partials[harmonic]) continue;
@@ -40,12 +43,12 @@ function calculateSalience(partials, fundamentalHz) {
     // A clarinet's low register has odd harmonics only.
     const oddNeighbor = harmonic % 2 === 1 ? getAmplitude(partials[harmonic - 2]) : 0;
     const support = Math.max(getAmplitude(partials[harmonic - 1]), getAmplitude(partials[harmonic + 1]), oddNeighbor);
-    salience += HARMONIC_WEIGHTS[harmonic] * Math.sqrt(Math.min(amplitude, 3 * support));
+    salience += weights[harmonic] * Math.sqrt(Math.min(amplitude, maxNeighborRatio * support));
   }
   return partials[1] || fundamentalHz < LOW_CUTOFF_HZ ? salience : MISSING_FUNDAMENTAL_FACTOR * salience;
 }
 
-function findBestCandidate(peaks, minHz, maxHz) {
+function findBestCandidate(peaks, minHz, maxHz, model) {
   const seeds = peaks.toSorted((a, b) => b.amplitude - a.amplitude).slice(0, SEED_PEAK_COUNT);
   let best = { salience: 0, partials: null };
   for (const seed of seeds) {
@@ -53,7 +56,7 @@ function findBestCandidate(peaks, minHz, maxHz) {
       const fundamentalHz = seed.frequencyHz / harmonic;
       if (fundamentalHz < minHz || fundamentalHz > maxHz) continue;
       const partials = collectPartials(peaks, fundamentalHz);
-      const salience = calculateSalience(partials, fundamentalHz);
+      const salience = calculateSalience(partials, fundamentalHz, model);
       if (salience > best.salience) best = { salience, partials };
     }
   }
@@ -70,17 +73,22 @@ function describeCandidate({ salience, partials }) {
     totalWeight += partial.amplitude;
     energy += partial.amplitude ** 2;
   });
-  return { pitch: convertHzToPitch(weightedHz / totalWeight), salience: salience ** 2, amplitude: Math.sqrt(energy) };
+  return {
+    pitch: convertHzToPitch(weightedHz / totalWeight),
+    salience: salience ** 2,
+    amplitude: Math.sqrt(energy),
+    partials,
+  };
 }
 
-/** Returns up to `maxCount` of `{ pitch, salience, amplitude }`. Both measures are proportional to the signal level. */
-export function estimatePitches(peaks, { minPitch, maxPitch }, maxCount) {
+/** Returns each pitch as `{ pitch, salience, amplitude }`. Both measures are proportional to the signal level. */
+export function estimatePitches(peaks, { minPitch, maxPitch }, model) {
   const minHz = convertPitchToHz(minPitch - 0.5);
   const maxHz = convertPitchToHz(maxPitch + 0.5);
   const estimates = [];
   let residualPeaks = peaks;
-  while (estimates.length < maxCount) {
-    const candidate = findBestCandidate(residualPeaks, minHz, maxHz);
+  while (estimates.length < model.maxPitchCount) {
+    const candidate = findBestCandidate(residualPeaks, minHz, maxHz, model);
     if (!candidate.partials) break;
     estimates.push(describeCandidate(candidate));
     residualPeaks = residualPeaks.filter((peak) => !candidate.partials.includes(peak));

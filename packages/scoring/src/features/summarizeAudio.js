@@ -1,16 +1,10 @@
 import { max, range } from 'd3-array';
 import { SAMPLE_RATE } from '../decode/decodeAudio.js';
-import { roundToDigits } from '../numeric.js';
+import { calculateRms, roundToDigits } from '../numeric.js';
 
 const WAVEFORM_LENGTH = 48;
 /** -60 dBFS. A quieter recording is not scaled up to full height. */
 const MIN_FULL_SCALE_RMS = 0.001;
-
-function calculateRms(samples) {
-  let energy = 0;
-  for (let index = 0; index < samples.length; index++) energy += samples[index] * samples[index];
-  return Math.sqrt(energy / samples.length) || 0;
-}
 
 /** Returns the duration and 48 RMS levels, 0-100, relative to the loudest of them. */
 export function summarizeAudio(samples) {

@@ -1,19 +1,12 @@
 // Pitch contours: frame-wise pitch estimates linked by continuity in time and pitch
 // (Salamon and Gómez, "Melody extraction from polyphonic music signals using pitch contour characteristics", 2012).
 import { least, max } from 'd3-array';
-import { clampValue, convertPitchToHz } from '../numeric.js';
-import { estimatePitches } from './estimatePitches.js';
+import { estimatePitches, MELODY_MODEL } from './estimatePitches.js';
 import { findPeaks } from './findPeaks.js';
-import { countFrames, createSpectrumAnalyzer, FRAME_SEC } from './spectrum.js';
 
-/** A double stop and the reverberation of the previous note. */
-const PITCHES_PER_FRAME = 3;
 const MIN_RELATIVE_SALIENCE = 0.02;
-/** A Hann window separates adjacent harmonics when it spans more than four periods. */
-const PERIODS_PER_WINDOW = 5;
-const MIN_WINDOW_SEC = 0.064;
-const MAX_WINDOW_SEC = 0.15;
-const MAX_STEP_SEMITONES = 0.7;
+const MAX_STEP_SEMITONES = 0.6;
+const MIN_CONTOUR_FRAMES = 4;
 const MAX_GAP_FRAMES = 3;
 
 function extendContour(contour, point) {
@@ -34,14 +27,12 @@ function findContinuedContour(contours, point) {
  * Returns contours, each an array of `{ frame, pitch, amplitude, dominance }` for consecutive frames.
  * `dominance` is the salience relative to the frame's strongest pitch, 0-1.
  */
-export function trackContours(samples, pitchRange) {
-  const windowSec = PERIODS_PER_WINDOW / convertPitchToHz(pitchRange.minPitch);
-  const { binHz, computeSpectrum } = createSpectrumAnalyzer(clampValue(windowSec, MIN_WINDOW_SEC, MAX_WINDOW_SEC));
+export function trackContours({ binHz, frames }, pitchRange) {
   const contours = [];
   let activeContours = [];
-  for (let frame = 0; frame < countFrames(samples); frame++) {
-    const peaks = findPeaks(computeSpectrum(samples, frame * FRAME_SEC), binHz);
-    const estimates = estimatePitches(peaks, pitchRange, PITCHES_PER_FRAME);
+  for (let frame = 0; frame < frames.length; frame++) {
+    const peaks = findPeaks(frames[frame], binHz);
+    const estimates = estimatePitches(peaks, pitchRange, MELODY_MODEL);
     const maxSalience = max(estimates, (estimate) => estimate.salience);
     activeContours = activeContours.filter((contour) => frame - contour.at(-1).frame <= MAX_GAP_FRAMES);
     for (const { pitch, amplitude, salience } of estimates) {
@@ -56,5 +47,5 @@ export function trackContours(samples, pitchRange) {
       }
     }
   }
-  return contours;
+  return contours.filter((contour) => contour.length >= MIN_CONTOUR_FRAMES);
 }

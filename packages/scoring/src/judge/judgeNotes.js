@@ -1,89 +1,118 @@
-import { greatest, least } from 'd3-array';
-import { isOvertoneOf, isSamePitch } from '../align/comparePitches.js';
-import { sliceByStart } from '../numeric.js';
+// Score-informed verdicts: the written note is presumed played, and only clear evidence marks it otherwise
+// (after Benetos, Klapuri and Dixon, "Score-informed transcription for automatic piano tutoring", 2012).
+import { least } from 'd3-array';
+import { isCertain, isProbable } from '../evidence.js';
+import { sliceAround } from '../numeric.js';
+import { isSamePitch, measureInterval } from '../pitch.js';
+import {
+  isHeldOver,
+  isMasked,
+  isOctaveUncertain,
+  isOvertoneOfHeldNote,
+  isPartOfExpectedNote,
+  listRelatedNotes,
+} from './explainNotes.js';
+import { locateNotes, ONSET_RADIUS_SEC, SPREAD_CHORD_SEC } from './locateNotes.js';
 
-const SEARCH_RADIUS_SEC = 0.13;
-const MIN_PRESENCE = 0.3;
-const MIN_WRONG_CONFIDENCE = 0.4;
-const MIN_ERROR_CONFIDENCE = 0.85;
+/** An absent note and a new one beside it confirm each other, so a substitute needs less than an extra note does. */
+const MIN_SUBSTITUTE_CONFIDENCE = 0.3;
+/** A substitute overrules a trace of the expected pitch only if it is adjacent and this much clearer. */
+const OVERRULE_MARGIN = 0.6;
+const ADJACENT_SEMITONES = 2.6;
+const SLIP_SEMITONES = 4.5;
+const MIN_MISSED_CONFIDENCE = 0.7;
+const MIN_EVENT_SIMILARITY = 0.4;
+/** A weaker dip in a sustained reference note does not account for an attack in the attempt. */
+const MIN_REFERENCE_DIP_CONFIDENCE = 0.15;
 
-function locateNotes(expectedNotes, runs) {
-  const located = [];
-  for (const run of runs) {
-    const own = new Map(run.flatMap((match) => match.expected.notes.map((note) => [note, match])));
-    let index = 0;
-    for (const note of sliceByStart(
-      expectedNotes,
-      run[0].expected.startSec - 0.2,
-      run.at(-1).expected.startSec + 0.2,
-    )) {
-      while (run[index + 1]?.expected.startSec <= note.startSec) index++;
-      const anchor =
-        own.get(note) ??
-        least(run.slice(index, index + 2), (match) => Math.abs(match.expected.startSec - note.startSec));
-      located.push({
-        note,
-        match: own.get(note),
-        startSec: anchor.played.startSec + anchor.timeScale * (note.startSec - anchor.expected.startSec),
-        durationSec: note.durationSec * anchor.timeScale,
-      });
-    }
-  }
-  return located.sort((a, b) => a.startSec - b.startSec);
+/** Returns the Set of played notes that no expected note accounts for. */
+function findUnclaimedNotes(context) {
+  const { targets, playedNotes, profile } = context;
+  const claimingTargets = targets.filter(
+    ({ note }) => profile.isStruck || note.confidence > MIN_REFERENCE_DIP_CONFIDENCE,
+  );
+  const claimedNotes = new Set(claimingTargets.map((target) => target.played));
+  return new Set(
+    playedNotes.filter(
+      (played) =>
+        played.confidence >= MIN_SUBSTITUTE_CONFIDENCE &&
+        !claimedNotes.has(played) &&
+        !isOvertoneOfHeldNote(played, context),
+    ),
+  );
 }
 
-export function judgeNotes(expectedNotes, playedNotes, runs) {
-  const targets = locateNotes(expectedNotes, runs);
-  const near = (items, { startSec }, radius = SEARCH_RADIUS_SEC) =>
-    sliceByStart(items, startSec - radius, startSec + radius);
-  const isExplained = (played) =>
-    near(targets, played).some(
-      ({ note }) =>
-        (isSamePitch(note, played) && note.presence >= MIN_PRESENCE) ||
-        (note.confidence >= 0.5 && (isOvertoneOf(played, note) || isOvertoneOf(note, played))),
+function canSubstitute(target, candidate, context) {
+  const { note, played, match } = target;
+  const interval = measureInterval(note, candidate);
+  if (isSamePitch(note, candidate)) return false;
+  const isIndependent = listRelatedNotes(candidate, context).every((related) => related === note);
+  if (played && !target.isShared) {
+    return (
+      interval < ADJACENT_SEMITONES &&
+      candidate.confidence > played.confidence + OVERRULE_MARGIN &&
+      (isIndependent || played.presence < 1)
     );
-  const unexplained = playedNotes.filter((played) => played.confidence >= MIN_WRONG_CONFIDENCE && !isExplained(played));
-  const claimed = new Set();
-  const verdicts = new Map();
-  for (const target of targets) {
-    const { note, match } = target;
-    if (note.noteIndex === null) continue;
-    const played = greatest(
-      near(playedNotes, target).filter((other) => isSamePitch(note, other) && other.presence >= MIN_PRESENCE),
-      (other) => other.confidence + other.presence - Math.abs(other.startSec - target.startSec),
-    );
-    const rival = least(
-      near(unexplained, target).filter((other) => !claimed.has(other)),
-      (other) => Math.abs(other.pitch - note.pitch) - other.confidence,
-    );
-    const isMasked = near(targets, target).some(
-      (other) => other.note.confidence >= 0.5 && isOvertoneOf(note, other.note),
-    );
-    const isHeld = sliceByStart(playedNotes, target.startSec - 8, target.startSec + target.durationSec / 2).some(
-      (other) =>
-        isSamePitch(note, other) &&
-        other.presence > 0.9 &&
-        other.startSec + other.durationSec > target.startSec + target.durationSec / 2,
-    );
-    let verdict = { type: 'correct', played, startSec: played?.startSec ?? target.startSec };
-    if (
-      rival &&
-      ((!played && match) ||
-        (Math.abs(rival.pitch - note.pitch) < 2.6 && rival.confidence > (played?.confidence ?? 0) + 0.4))
-    ) {
-      claimed.add(rival);
-      verdict = { type: 'wrongPitch', played: rival, startSec: rival.startSec };
-    } else if (!played && !isMasked && !isHeld && note.confidence >= MIN_ERROR_CONFIDENCE) verdict = { type: 'missed' };
-    else if (match?.isMistimed && Math.min(match.played.confidence, match.expected.confidence) >= 0.5)
-      verdict.type = match.deviationSec < 0 ? 'early' : 'late';
-    verdicts.set(note, verdict);
+  }
+  return (
+    interval < SLIP_SEMITONES || (isIndependent && isCertain(candidate) && match?.similarity <= MIN_EVENT_SIMILARITY)
+  );
+}
+
+function judgeTarget(target, unclaimedNotes, context) {
+  const { note, played, match } = target;
+  const candidates = sliceAround(context.playedNotes, target, ONSET_RADIUS_SEC).filter((other) =>
+    unclaimedNotes.has(other),
+  );
+  const isInOtherOctave = !played && candidates.some((candidate) => isOctaveUncertain(target, candidate, context));
+  const substitute = least(
+    candidates.filter((candidate) => canSubstitute(target, candidate, context)),
+    (candidate) => measureInterval(note, candidate) - candidate.confidence,
+  );
+  if (substitute && !isInOtherOctave) return { type: 'wrongPitch', played: substitute, startSec: substitute.startSec };
+
+  const isAbsent = !played && !isInOtherOctave && !isMasked(target, context) && !isHeldOver(target, context);
+  if (isAbsent) return { type: 'missed' };
+  const type = match?.similarity > MIN_EVENT_SIMILARITY ? match.timing : 'correct';
+  return { type, played, startSec: played?.startSec ?? target.startSec };
+}
+
+/** Sounds before the first note and after the last, such as tuning or playing on, are not part of the attempt. */
+function listExtraNotes(unclaimedNotes, runs, context) {
+  const playedEvents = runs.flatMap((run) => run.map((match) => match.played)).filter(isProbable);
+  const fromSec = playedEvents[0].startSec - ONSET_RADIUS_SEC;
+  const toSec = playedEvents.at(-1).startSec + SPREAD_CHORD_SEC;
+  return [...unclaimedNotes].filter(
+    (played) =>
+      isCertain(played) &&
+      played.startSec > fromSec &&
+      played.startSec < toSec &&
+      !isPartOfExpectedNote(played, context),
+  );
+}
+
+/**
+ * Returns verdicts `{ type, expected, played, startSec }`, the expected notes in order and then the extra ones.
+ * Of a bar played twice, the second time counts. A note that is doubtful in the reference and absent gets no verdict.
+ */
+export function judgeNotes({ expectedNotes, playedNotes, runs, profile }) {
+  const targets = locateNotes({ expectedNotes, playedNotes, runs, profile });
+  const context = { targets, playedNotes, profile };
+  const unclaimedNotes = findUnclaimedNotes(context);
+  const verdictByNote = new Map(expectedNotes.filter(isProbable).map((note) => [note, { type: 'missed' }]));
+  for (const target of targets.filter(({ note }) => isProbable(note))) {
+    const verdict = judgeTarget(target, unclaimedNotes, context);
+    unclaimedNotes.delete(verdict.played);
+    if (verdict.type !== 'missed') verdictByNote.set(target.note, verdict);
   }
   return [
-    ...expectedNotes
-      .filter((note) => note.noteIndex !== null)
-      .map((note) => ({ expected: note, ...(verdicts.get(note) ?? { type: 'missed' }) })),
-    ...unexplained
-      .filter((played) => !claimed.has(played) && played.confidence >= MIN_ERROR_CONFIDENCE)
-      .map((played) => ({ type: 'extra', played, startSec: played.startSec })),
+    ...Array.from(verdictByNote, ([expected, verdict]) => ({ expected, ...verdict })).filter(
+      ({ type, expected }) => type !== 'missed' || expected.confidence >= MIN_MISSED_CONFIDENCE,
+    ),
+    ...listExtraNotes(unclaimedNotes, runs, context).map((played) => ({
+      type: 'extra',
+      played,
+      startSec: played.startSec,
+    })),
   ];
 }

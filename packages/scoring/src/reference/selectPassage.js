@@ -1,4 +1,5 @@
 import { least } from 'd3-array';
+import { ScoringError } from '../scoringError.js';
 
 /** Returns one `{ bar, notes }` for each time that a written bar is played. */
 function groupBarOccurrences(notes) {
@@ -47,7 +48,7 @@ export function selectPassage(reference, { barRange, timeRange }) {
     );
   if (timeRange) notes = notes.filter(({ startSec }) => startSec >= timeRange.startSec && startSec < timeRange.endSec);
   if (notes.every((note) => note.noteIndex === null)) {
-    throw new RangeError(`The reference has no notes in ${JSON.stringify({ barRange, timeRange })}`);
+    throw new ScoringError('no-match', `The reference has no notes in ${JSON.stringify({ barRange, timeRange })}`);
   }
   return notes;
 }

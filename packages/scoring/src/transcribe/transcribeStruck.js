@@ -1,59 +1,109 @@
 // Transcription of struck and plucked notes from the partials that each attack adds to the spectrum.
-import { max, quantile } from 'd3-array';
-import { detectOnsets } from '../features/detectOnsets.js';
-import { estimatePitches } from '../features/estimatePitches.js';
-import { findPeaks } from '../features/findPeaks.js';
-import { createSpectrumAnalyzer } from '../features/spectrum.js';
-import { convertHzToPitch, convertToDecibels, scaleToUnit } from '../numeric.js';
+import { greatest, max, range } from 'd3-array';
+import { analyzeAttacks } from '../features/analyzeAttacks.js';
+import { CHORD_MODEL, collectPartials, estimatePitches, LOW_CUTOFF_HZ } from '../features/estimatePitches.js';
+import { calculateWeightedMedian, scaleDecibels, scaleToUnit } from '../numeric.js';
+import { convertPitchToHz } from '../pitch.js';
+import { estimateTuning } from './estimateTuning.js';
 
-const WINDOW_SECS = [0.08, 0.11, 0.15, 0.2];
-const ATTACK_SEC = 0.01;
-const MAX_CHORD_SIZE = 8;
-const CHORD_DB_RANGE = [-26, -10];
-const STRUCK_DB_RANGE = [-32, -16];
-const PRESENCE_DB_RANGE = [-36, -12];
+// In each range, the evidence counts for nothing at the first value and is conclusive at the second.
+const PRESENCE_IN_CHORD_DB = [-46, -22];
+const PRESENCE_IN_RECORDING_DB = [-50, -26];
+const PRESENCE_GAIN_DB = [-5, 1];
+const FUNDAMENTAL_GAIN_DB = [-16, -4];
+const SALIENCE_IN_CHORD_DB = [-28, -16];
+const SALIENCE_IN_RECORDING_DB = [-32, -16];
+const NEW_NOTE_GAIN_DB = [0, 4];
+const SUSTAIN_DB = [-20, -10];
+const OVERTONE_DB = [-42, -18];
+const RELATIVE_STRENGTH = [0, 0.2];
+/** Keys and frets give semitones. A resonance of the body or an unresolved pair of notes falls between them. */
+const DETUNING_SEMITONES = [0.8, 0.15];
+/** A bass note can lack its fundamental, so the octave above it can be the estimate. */
+const MIN_OCTAVE_SALIENCE = 0.3;
 
-function analyzeAttack(samples, startSec, analyzer) {
-  const offsetSec = analyzer.windowSec / 2 + ATTACK_SEC;
-  const peaks = findPeaks(analyzer.computeSpectrum(samples, startSec + offsetSec), analyzer.binHz);
-  const before = analyzer.computeSpectrum(samples, startSec - offsetSec);
-  const addedPeaks = peaks
-    .map((peak) => ({ ...peak, amplitude: peak.amplitude - before[peak.bin] }))
-    .filter((peak) => peak.amplitude > 0);
-  return { peaks, addedPeaks };
+function estimateChord(attack, pitchRange) {
+  const addedPeaks = attack.peaks
+    .filter((peak) => peak.gain > 1)
+    .map((peak) => ({ ...peak, amplitude: peak.amplitude * (1 - 1 / peak.gain) }));
+  const estimates = estimatePitches(addedPeaks, pitchRange, CHORD_MODEL);
+  const salience = max(estimates, (estimate) => estimate.salience) ?? 0;
+  return { ...attack, estimates, salience, amplitude: max(attack.peaks, (peak) => peak.amplitude) ?? 0 };
+}
+
+const findEstimate = (attack, pitch) => attack.estimates.find((estimate) => Math.abs(estimate.pitch - pitch) < 0.5);
+
+const measureGain = (partials) => max(partials.slice(1, 4), (partial) => partial?.gain) ?? 1;
+
+/** Returns the amplitude of the fundamental, or of the harmonics that can stand in for it. */
+function measureAmplitude(attack, pitch, partials) {
+  const [, first, second, third, fourth, fifth] = partials.map((partial) => partial?.amplitude ?? 0);
+  if (findEstimate(attack, pitch + 12)?.salience > MIN_OCTAVE_SALIENCE * attack.salience) {
+    return Math.max(first, Math.min(second, third));
+  }
+  if (convertPitchToHz(pitch) >= LOW_CUTOFF_HZ) return first;
+  return Math.max(first, Math.min(second, third, Math.max(fourth, fifth)));
+}
+
+function measurePresence(attack, typical, amplitude, partials) {
+  const loudness = Math.min(
+    scaleDecibels(amplitude / attack.amplitude, PRESENCE_IN_CHORD_DB),
+    scaleDecibels(amplitude / typical.amplitude, PRESENCE_IN_RECORDING_DB),
+  );
+  return (
+    loudness *
+    scaleDecibels(measureGain(partials), PRESENCE_GAIN_DB) *
+    scaleDecibels(partials[1]?.gain ?? 1, FUNDAMENTAL_GAIN_DB) *
+    scaleDecibels(max(partials, (partial) => partial?.sustain) ?? 1, SUSTAIN_DB)
+  );
+}
+
+/** Returns 0-1: how much `estimate` resembles a string, and not a click or a knock on the body. */
+function measureTonality(estimate, gridPitch) {
+  const strongest = greatest(estimate.partials, (partial) => partial?.amplitude ?? 0);
+  const overtoneRatio = max(estimate.partials.slice(2, 6), (partial) => partial?.amplitude ?? 0) / estimate.amplitude;
+  return Math.min(
+    scaleDecibels(strongest.sustain, SUSTAIN_DB),
+    scaleToUnit(Math.abs(estimate.pitch - gridPitch), DETUNING_SEMITONES),
+    convertPitchToHz(gridPitch) < LOW_CUTOFF_HZ ? Math.max(0.5, scaleDecibels(overtoneRatio, OVERTONE_DB)) : 1,
+  );
+}
+
+function measureNovelty(attack, typical, estimate, partials) {
+  const prominence = Math.min(
+    scaleDecibels(estimate.salience / attack.salience, SALIENCE_IN_CHORD_DB),
+    scaleDecibels(estimate.salience / typical.salience, SALIENCE_IN_RECORDING_DB),
+    scaleDecibels(measureGain(partials), NEW_NOTE_GAIN_DB),
+  );
+  return prominence * scaleToUnit(attack.strength / typical.strength, RELATIVE_STRENGTH);
+}
+
+function describeNote(attack, typical, gridPitch) {
+  const { startSec, durationSec } = attack;
+  const partials = collectPartials(attack.peaks, convertPitchToHz(gridPitch));
+  const amplitude = measureAmplitude(attack, gridPitch, partials);
+  const presence = amplitude > 0 ? measurePresence(attack, typical, amplitude, partials) : 0;
+  const estimate = findEstimate(attack, gridPitch);
+  if (!estimate) return { pitch: gridPitch, startSec, durationSec, presence, confidence: 0 };
+  const tonality = Math.min(measureTonality(estimate, gridPitch), amplitude > 0 ? 1 : 0.5);
+  const confidence = tonality * measureNovelty(attack, typical, estimate, partials);
+  const pitch = confidence > 0.3 ? estimate.pitch : gridPitch;
+  return { pitch, startSec, durationSec, presence: Math.max(presence, confidence), confidence };
 }
 
 export function transcribeStruck(samples, pitchRange) {
-  const analyzers = WINDOW_SECS.map(createSpectrumAnalyzer);
-  const onsets = detectOnsets(samples);
-  const attacks = onsets.map(({ startSec }, index) => {
-    const durationSec = Math.min(2, (onsets[index + 1]?.startSec ?? Infinity) - startSec);
-    const analyzer = analyzers.findLast(({ windowSec }) => windowSec <= durationSec) ?? analyzers[0];
-    const { peaks, addedPeaks } = analyzeAttack(samples, startSec, analyzer);
-    const estimates = estimatePitches(addedPeaks, pitchRange, MAX_CHORD_SIZE);
-    return { startSec, durationSec, peaks, estimates, salience: max(estimates, (estimate) => estimate.salience) };
-  });
-  const typicalSalience = quantile(attacks, 0.75, (attack) => attack.salience);
-  return attacks.flatMap(({ startSec, durationSec, peaks, estimates, salience }) => {
-    const notes = estimates.map((estimate) => {
-      const chordDb = convertToDecibels(estimate.salience / salience);
-      const loudness = scaleToUnit(convertToDecibels(estimate.salience / typicalSalience), STRUCK_DB_RANGE);
-      return {
-        pitch: estimate.pitch,
-        startSec,
-        durationSec,
-        presence: scaleToUnit(chordDb, PRESENCE_DB_RANGE),
-        confidence: Math.min(loudness, scaleToUnit(chordDb, CHORD_DB_RANGE)),
-      };
-    });
-    const maxAmplitude = max(peaks, (peak) => peak.amplitude);
-    for (const peak of peaks) {
-      const pitch = convertHzToPitch(peak.frequencyHz);
-      const presence = scaleToUnit(convertToDecibels(peak.amplitude / maxAmplitude), PRESENCE_DB_RANGE);
-      const note = notes.find((other) => Math.abs(other.pitch - pitch) < 0.5);
-      if (note) note.presence = Math.max(note.presence, presence);
-      else if (pitch <= pitchRange.maxPitch) notes.push({ pitch, startSec, durationSec, presence, confidence: 0 });
-    }
-    return notes;
-  });
+  const attacks = analyzeAttacks(samples).map((attack) => estimateChord(attack, pitchRange));
+  const getSalience = (item) => item.salience;
+  const getTypical = (field) => calculateWeightedMedian(attacks, (attack) => attack[field], getSalience);
+  const typical = {
+    salience: getTypical('salience'),
+    amplitude: getTypical('amplitude'),
+    strength: getTypical('strength'),
+  };
+  const estimates = attacks.flatMap((attack) => attack.estimates);
+  const tuning = estimateTuning(estimates, getSalience);
+  const gridPitches = range(Math.round(pitchRange.minPitch), pitchRange.maxPitch + 1).map((midi) => midi + tuning);
+  return attacks.flatMap((attack) =>
+    gridPitches.map((pitch) => describeNote(attack, typical, pitch)).filter((note) => note.presence > 0),
+  );
 }

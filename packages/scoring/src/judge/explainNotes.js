@@ -1,0 +1,89 @@
+// The acoustic reasons why a correct performance and its transcription differ. Each one withholds an error mark.
+import { isCertain, isProbable, STRONG_PRESENCE } from '../evidence.js';
+import { sliceAround, sliceByStart } from '../numeric.js';
+import { isHarmonicallyRelated, isOctaveApart, isOvertoneOf, isSamePitch, measureInterval } from '../pitch.js';
+import { ONSET_RADIUS_SEC, SPREAD_CHORD_SEC } from './locateNotes.js';
+
+const MAX_HELD_SEC = 12;
+const RELEASE_SEC = 0.05;
+/** Below C3, a phone records little of a note beyond the harmonics that it shares with the chord above it. */
+const BASS_PITCH = 48;
+/** Below middle C, a weak fundamental makes the octave of a note unreliable. */
+const RELIABLE_OCTAVE_PITCH = 60;
+const MAX_INFLECTION_SEC = 0.22;
+const MAX_INFLECTION_SEMITONES = 1.6;
+/** A repetition this fast can leave no dip in a sustained tone. */
+const LEGATO_REPEAT_SEC = 0.4;
+
+const getEndSec = ({ startSec, durationSec }) => startSec + durationSec;
+
+/** Returns the targets that sound at `timeSec` or are about to. A struck note counts only around its attack. */
+function listSoundingTargets({ targets, profile }, timeSec) {
+  const fromSec = timeSec - (profile.isStruck ? SPREAD_CHORD_SEC : MAX_HELD_SEC);
+  return sliceByStart(targets, fromSec, timeSec + SPREAD_CHORD_SEC).filter(
+    (target) =>
+      (isProbable(target.note) || !profile.isStruck) &&
+      timeSec < Math.max(target.startSec + SPREAD_CHORD_SEC, getEndSec(target) - RELEASE_SEC),
+  );
+}
+
+/** An expected note cannot be heard apart from another note whose harmonics it shares. */
+export function isMasked(target, { targets, playedNotes }) {
+  const { note } = target;
+  const chord = sliceAround(targets, target, ONSET_RADIUS_SEC).filter(
+    (other) => other.played && isProbable(other.note),
+  );
+  const soundingNotes = [
+    ...chord.map((other) => other.note),
+    ...sliceAround(playedNotes, target, ONSET_RADIUS_SEC).filter(isProbable),
+  ];
+  return (
+    soundingNotes.some((other) => isOvertoneOf(note, other)) ||
+    (note.pitch < BASS_PITCH && chord.some((other) => isOvertoneOf(other.note, note)))
+  );
+}
+
+/** The expected pitch sounds on from an earlier attack, and a new attack is uncertain or too quick to detect. */
+export function isHeldOver(target, { playedNotes, profile }) {
+  const middleSec = target.startSec + target.durationSec / 2;
+  const isAttackRequired = isCertain(target.note) && !profile.isVoice && !profile.hasChords;
+  const heldSec = isAttackRequired ? LEGATO_REPEAT_SEC : MAX_HELD_SEC;
+  const candidates = profile.isStruck
+    ? sliceAround(playedNotes, target, SPREAD_CHORD_SEC).filter(isProbable)
+    : sliceByStart(playedNotes, target.startSec - heldSec, middleSec).filter((played) => getEndSec(played) > middleSec);
+  return candidates.some((played) => played.presence >= STRONG_PRESENCE && isSamePitch(played, target.note));
+}
+
+export function isOctaveUncertain(target, played, { profile }) {
+  return isOctaveApart(target.note, played) && (profile.isVoice || target.note.pitch < RELIABLE_OCTAVE_PITCH);
+}
+
+/** A sustained note's harmonic became stronger than its fundamental. */
+export function isOvertoneOfHeldNote(played, context) {
+  if (context.profile.isStruck) return false;
+  const isSource = (other) =>
+    other.presence >= STRONG_PRESENCE &&
+    isOvertoneOf(played, other) &&
+    getEndSec(other) > played.startSec - RELEASE_SEC;
+  return (
+    listSoundingTargets(context, played.startSec - ONSET_RADIUS_SEC).some(({ note }) => isOvertoneOf(played, note)) &&
+    sliceByStart(context.playedNotes, played.startSec - MAX_HELD_SEC, played.startSec).some(isSource)
+  );
+}
+
+/** Returns the expected notes that start with `played` and are its fundamental or its overtone. */
+export function listRelatedNotes(played, { targets }) {
+  return sliceAround(targets, played, ONSET_RADIUS_SEC)
+    .map((target) => target.note)
+    .filter((note) => isProbable(note) && isHarmonicallyRelated(played, note));
+}
+
+/** The played note is a fragment, a harmonic or a singer's inflection of an expected note. */
+export function isPartOfExpectedNote(played, context) {
+  const { isStruck, isVoice } = context.profile;
+  const isInflectionOf = (note) =>
+    isVoice && played.durationSec <= MAX_INFLECTION_SEC && measureInterval(played, note) < MAX_INFLECTION_SEMITONES;
+  const isPartOf = ({ note }) =>
+    isSamePitch(played, note) || isInflectionOf(note) || (!isStruck && isOvertoneOf(played, note));
+  return listRelatedNotes(played, context).length > 0 || listSoundingTargets(context, played.startSec).some(isPartOf);
+}

@@ -8,6 +8,26 @@ import {
   STUDENT_TONE_HZ,
 } from '../support/liveLesson.js';
 
+// The preview copies the page into an iframe, which drops its headers and receives messages as iOS does.
+test('live lesson: the page joins under its own security policy, from a message sent as on Android', async ({
+  backend,
+  page,
+}) => {
+  const room = backend.liveAudioRooms.issueRoom('student-1', Date.now());
+  await page.addInitScript(() => {
+    window.pageMessages = [];
+    window.ReactNativeWebView = { postMessage: (data) => window.pageMessages.push(JSON.parse(data)) };
+  });
+  await page.goto(room.pageUrl);
+
+  const joinMessage = JSON.stringify({ type: 'join', room, isCaller: false, settings: {} });
+  await page.evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), joinMessage);
+
+  await expect
+    .poll(() => page.evaluate(() => window.pageMessages.at(-1)))
+    .toMatchObject({ signal: { type: 'joined' } });
+});
+
 test('live lesson: with headphones, unprocessed audio arrives as Opus at 96 kbps or more', async ({
   backend,
   openPhone,

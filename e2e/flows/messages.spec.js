@@ -8,6 +8,17 @@ import { expect, test } from '../support/fixtures.js';
 import { getMessage, openThread, sendMessage } from '../support/messages.js';
 import { waitForStoredText } from '../support/offline.js';
 
+/** Lets only the bundle, which a phone has installed, through. Unlike restartOffline, the phone can reconnect later. */
+async function reloadOfflinePhone(phone) {
+  const isServerUrl = (url) => url.origin !== PREVIEW_URL;
+  await phone.route(isServerUrl, (route) => route.abort());
+  await phone.context().setOffline(false);
+  await phone.reload();
+  await getButton(phone, 'Account').waitFor();
+  await phone.context().setOffline(true);
+  await phone.unroute(isServerUrl);
+}
+
 test("messages: a teacher's message is unread on the student's home until it is opened", async ({
   backend,
   openPhone,
@@ -63,13 +74,11 @@ test('messages: those written offline survive a restart, and are sent once and i
   const phone = await openPhone(student);
   await openThread(phone, 'Clara Novak');
   await waitForStoredText(phone, '"collection":"messages"');
-  // A phone starts the app without a network, so the bundle is fetched outside the offline browser.
-  await phone.route(`${PREVIEW_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   await phone.context().setOffline(true);
   await expect(getText(phone, "You're offline. Messages send when you're back.")).toBeVisible();
 
   for (const text of ['First', 'Second', 'Third']) await sendMessage(phone, text);
-  await phone.reload();
+  await reloadOfflinePhone(phone);
   await openThread(phone, 'Clara Novak');
   await expect(getMessage(phone, 'Third')).toContainText('Waiting to send');
   await phone.context().setOffline(false);

@@ -7,9 +7,15 @@ const SCRIPT_URL = new URL('./page/liveAudio.js', import.meta.url);
 export async function serveLiveAudioPage(request, response) {
   const script = await readFile(SCRIPT_URL, 'utf8');
   const scriptHash = createHash('sha256').update(script).digest('base64');
+  const policy = [
+    "default-src 'none'",
+    `script-src 'sha256-${scriptHash}'`,
+    'media-src mediastream:',
+    "frame-ancestors 'none'",
+  ];
   response.set({
     'Cache-Control': 'public, max-age=3600',
-    'Content-Security-Policy': `default-src 'none'; script-src 'sha256-${scriptHash}'; frame-ancestors 'none'`,
+    'Content-Security-Policy': policy.join('; '),
   });
   response.send(`<!doctype html>
 <html lang="en">

@@ -32,7 +32,7 @@ function resetUnreadCount(db, messageSnapshot, readerId) {
   const threadReference = getThreadReference(db, message);
   return db.runTransaction(async (transaction) => {
     const thread = await readRecord(threadReference, transaction);
-    if (!thread || thread.readUntil?.[readerId] > message.sentAt) return;
+    if (!thread) return;
 
     // The lock on the thread keeps `isCounted` stable. A lock on the query would delay new messages.
     const newerMessages = await readRecords(queryThreadMessages(db, message).endBefore(messageSnapshot));

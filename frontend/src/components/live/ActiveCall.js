@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useCallAudio from '../../hooks/live/useCallAudio';
 import useElapsedSec from '../../hooks/live/useElapsedSec';
 import useAdapters from '../../hooks/useAdapters';
+import useIsAppVisible from '../../hooks/useIsAppVisible';
 import { formatClock } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { joinDetails } from '../../utils/text';
@@ -34,6 +35,7 @@ export default function ActiveCall({ session, room, peerName, onHangUp, onFailur
   const { t } = useTranslation('live');
   const { LiveAudio } = useAdapters();
   const { status, liveAudioProps } = useCallAudio(session, onFailure);
+  const isAppVisible = useIsAppVisible();
   const [isMuted, setIsMuted] = useState(false);
   const [hasHeadphones, setHasHeadphones] = useState(false);
   const [isScoreOpen, setIsScoreOpen] = useState(false);
@@ -73,7 +75,7 @@ export default function ActiveCall({ session, room, peerName, onHangUp, onFailur
           onChange={setHasHeadphones}
         />
       </CallButtonRow>
-      <LiveAudio room={room} isMuted={isMuted} hasHeadphones={hasHeadphones} {...liveAudioProps} />
+      <LiveAudio room={room} isMuted={isMuted || !isAppVisible} hasHeadphones={hasHeadphones} {...liveAudioProps} />
     </>
   );
 }

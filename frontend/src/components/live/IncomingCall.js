@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
 import { useAcceptLesson } from '../../hooks/live/useJoinLesson';
+import useIsAppVisible from '../../hooks/useIsAppVisible';
 import useSession from '../../hooks/useSession';
 import useTimeout from '../../hooks/useTimeout';
 import { getFirstName } from '../../utils/names';
@@ -17,11 +18,13 @@ import JoinNotices from './JoinNotices';
 const VIBRATION_PATTERN_MS = [0, 800, 1200];
 
 function useRingVibration(isRinging) {
+  // In the background Android keeps vibrating, but stops the timer that ends the ring.
+  const isAppVisible = useIsAppVisible();
   useEffect(() => {
-    if (!isRinging) return undefined;
+    if (!isRinging || !isAppVisible) return undefined;
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => Vibration.cancel();
-  }, [isRinging]);
+  }, [isAppVisible, isRinging]);
 }
 
 /** A parent cannot join, but can open the child's profile, where the call rings again. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useStudentFilter from '../../hooks/homework/useStudentFilter';
 import { SCREEN_CONTENT } from '../../styles/theme';
-import NameSearchField from '../messages/NameSearchField';
+import NameSearchField, { MIN_SEARCHABLE_COUNT } from '../messages/NameSearchField';
 import InitialsAvatar from '../ui/InitialsAvatar';
 import NoticeBanner from '../ui/NoticeBanner';
 import OptionRow from '../ui/OptionRow';
@@ -32,7 +32,9 @@ export default function LessonStudentPicker({ links, value, onChange }) {
         <View style={styles.heading}>
           <NoticeBanner icon="headset-outline" message={t('start.tip')} />
           <SectionHeading title={t('start.heading')} />
-          <NameSearchField itemCount={links.length} value={searchText ?? ''} onChange={setSearchText} />
+          {links.length >= MIN_SEARCHABLE_COUNT && (
+            <NameSearchField value={searchText ?? ''} onChange={setSearchText} />
+          )}
         </View>
       }
       ListEmptyComponent={<StateMessage icon="search" tone="gray" title={t('start.noMatch')} />}

@@ -2,7 +2,6 @@ import { HEARTBEAT_INTERVAL_MS, RECONNECT_TIMEOUT_MS } from '@etudio/domain';
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { createSignalingChannel, sendLiveHeartbeat } from '../../api/liveSessionService';
-import useAudioSuspension from '../audio/useAudioSuspension';
 import useWakeLock from '../audio/useWakeLock';
 import useSession from '../useSession';
 
@@ -32,7 +31,6 @@ export default function useCallAudio(session, endCall) {
   const [audioState, setAudioState] = useState('connecting');
   const status = session.state === 'ringing' ? 'ringing' : audioState;
 
-  useAudioSuspension(true);
   useWakeLock(true);
   useHeartbeat(session.id, status === 'connected');
 

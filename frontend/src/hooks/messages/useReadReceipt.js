@@ -6,19 +6,23 @@ import { selectIsOnline } from '../../store/connectionSlice';
 import useIsScreenVisible from '../audio/useIsScreenVisible';
 import useLiveLesson from '../live/useLiveLesson';
 import useSession from '../useSession';
+import useThreads from './useThreads';
 
 /** Reports `messages` (newest first) as read while the user can see them. */
-export default function useReadReceipt(messages = []) {
+export default function useReadReceipt(threadId, messages = []) {
   const { client, userId } = useSession();
   const isOnline = useSelector(selectIsOnline);
   const { call } = useLiveLesson();
   const isVisible = useIsScreenVisible() && !call;
   const newestReceived = messages.find(({ senderId }) => senderId !== userId);
-  const unreadId = newestReceived && isUnreadBy(newestReceived, userId) ? newestReceived.id : null;
+  const thread = useThreads().threads.data?.find(({ id }) => id === threadId);
+  // A new message arrives before its count, and a count can outlast the messages of a deleted account.
+  const hasUnread = (newestReceived && isUnreadBy(newestReceived, userId)) || thread?.unreadCounts[userId] > 0;
+  const messageId = hasUnread ? messages[0]?.id : null;
 
   useEffect(() => {
-    if (!unreadId || !isVisible || !isOnline) return;
+    if (!messageId || !isVisible || !isOnline) return;
     // After a failure the messages stay unread, and are reported with the next message or visit.
-    markMessagesRead(client, unreadId).catch(() => {});
-  }, [client, isOnline, isVisible, unreadId]);
+    markMessagesRead(client, messageId).catch(() => {});
+  }, [client, isOnline, isVisible, messageId]);
 }

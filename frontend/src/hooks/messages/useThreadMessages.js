@@ -17,7 +17,7 @@ export default function useThreadMessages({ teacherId, studentId }) {
   const query = usePagedQuery(queryMessages({ teacherId, studentId }));
   const messages = query.data;
   const unsentEntries = useUnsentMessages(threadId, messages);
-  useReadReceipt(messages);
+  useReadReceipt(threadId, messages);
 
   const rows = useMemo(() => {
     if (!messages && unsentEntries.length === 0) return undefined;

@@ -3,6 +3,7 @@ import { Vibration } from 'react-native';
 import { buildAssignment } from '../../../tests/homeworkRecords';
 import { buildLiveSession, ROOM } from '../../../tests/liveRecords';
 import { audioMock } from '../../../tests/mocks/expoAudio';
+import { setAppState } from '../../../tests/practiceSupport';
 import { callFunction, renderScreen } from '../../../tests/renderScreen';
 import { pressButton } from '../../../tests/userActions';
 import { acquireAudioSession, PLAYBACK_MODE } from '../../hooks/audio/audioSession';
@@ -58,6 +59,15 @@ describe('an incoming call', () => {
     expect(Vibration.cancel).toHaveBeenCalled();
   });
 
+  test('stops vibrating when the app goes to the background', async () => {
+    await renderIncomingCall();
+    Vibration.cancel.mockClear();
+
+    await setAppState('background');
+
+    expect(Vibration.cancel).toHaveBeenCalled();
+  });
+
   test('opens no microphone before it is accepted', async () => {
     await renderIncomingCall();
 
@@ -72,12 +82,11 @@ describe('an incoming call', () => {
     expect(queryAudio().props).toMatchObject({ room: ROOM, isCaller: false });
   });
 
-  test('interrupts playback when it is accepted', async () => {
+  test('interrupts playback', async () => {
     const stopPlayback = jest.fn();
-    await renderIncomingCall();
     await acquireAudioSession(PLAYBACK_MODE, stopPlayback);
 
-    await pressButton('Accept');
+    await renderIncomingCall();
 
     expect(stopPlayback).toHaveBeenCalled();
   });
@@ -218,6 +227,14 @@ describe('a connected call', () => {
     await userEvent.press(screen.getByRole('switch', { name }));
 
     expect(queryAudio()).toHaveProp(propName, true);
+  });
+
+  test('is muted while the app is in the background', async () => {
+    await renderConnectedCall();
+
+    await setAppState('background');
+
+    expect(queryAudio()).toHaveProp('isMuted', true);
   });
 
   test('closes the microphone on End even when the server is unreachable', async () => {

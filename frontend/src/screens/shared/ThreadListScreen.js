@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import NameSearchField from '../../components/messages/NameSearchField';
+import NameSearchField, { MIN_SEARCHABLE_COUNT } from '../../components/messages/NameSearchField';
 import ThreadCard from '../../components/messages/ThreadCard';
 import QueryView from '../../components/ui/QueryView';
 import ScreenLayout from '../../components/ui/ScreenLayout';
@@ -35,7 +35,9 @@ function ThreadList({ links, threads, onOpen }) {
     <FlatList
       data={buildThreadSummaries({ links, threads, userId, searchText })}
       renderItem={({ item }) => <ThreadCard summary={item} now={now} onPress={() => onOpen(item.link)} />}
-      ListHeaderComponent={<NameSearchField itemCount={links.length} value={searchText} onChange={setSearchText} />}
+      ListHeaderComponent={
+        links.length >= MIN_SEARCHABLE_COUNT && <NameSearchField value={searchText} onChange={setSearchText} />
+      }
       ListEmptyComponent={
         <StateMessage icon="search" tone="gray" title={t('list.noMatchTitle')} message={t('list.noMatch')} />
       }

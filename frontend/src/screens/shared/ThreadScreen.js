@@ -13,9 +13,11 @@ import StateMessage from '../../components/ui/StateMessage';
 import useThreadMessages from '../../hooks/messages/useThreadMessages';
 import useThreads from '../../hooks/messages/useThreads';
 import useSession from '../../hooks/useSession';
+import { useStyles } from '../../styles/themeHooks';
 
 function Thread({ link, navigation }) {
   const { t } = useTranslation('messages');
+  const styles = useStyles(createStyles);
   const { userId, role } = useSession();
   const { rows, sendMessage } = useThreadMessages(link);
   const listRef = useRef(null);
@@ -75,6 +77,7 @@ export default function ThreadScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
-  members: { paddingHorizontal: 16, paddingVertical: 8 },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    members: { paddingHorizontal: 16, paddingVertical: 8, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  });

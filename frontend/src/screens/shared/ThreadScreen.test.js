@@ -89,6 +89,13 @@ describe('reading', () => {
     expect(callFunction).toHaveBeenCalledWith({}, 'markMessagesRead', { messageId: 'message-2' });
   });
 
+  test('clears an unread count whose messages were deleted', async () => {
+    const threads = [{ id: 'teacher-1_student-1', ...THREAD, unreadCounts: { 'teacher-1': 1 } }];
+    await renderThread({ messages: [buildMessage()], records: { threads } });
+
+    expect(callFunction).toHaveBeenCalledWith({}, 'markMessagesRead', { messageId: 'message-1' });
+  });
+
   test('reports nothing as read while another screen is on top', async () => {
     const { database } = await renderThread();
     await pressButton('Start a live lesson');

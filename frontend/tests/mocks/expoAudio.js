@@ -8,7 +8,11 @@ let permissionStatus = 'granted';
 let latestRecorder = null;
 let recordingCount = 0;
 
-const readPermission = async () => ({ status: permissionStatus, granted: permissionStatus === 'granted' });
+const readPermission = async () => ({
+  status: permissionStatus === 'expired' ? 'denied' : permissionStatus,
+  granted: permissionStatus === 'granted',
+  canAskAgain: permissionStatus !== 'denied',
+});
 
 class FakePlayer {
   isLoaded = true;
@@ -70,6 +74,8 @@ class FakePlayer {
 class FakeRecorder {
   isRecording = false;
   uri = null;
+  getAvailableInputs = jest.fn(() => []);
+  setInput = jest.fn();
 
   constructor(statusListener) {
     this.emitStatus = statusListener;
@@ -99,7 +105,7 @@ export const getRecordingPermissionsAsync = jest.fn(readPermission);
 
 /** The user allows the microphone at the prompt. */
 export const requestRecordingPermissionsAsync = jest.fn(() => {
-  if (permissionStatus === 'undetermined') permissionStatus = 'granted';
+  if (permissionStatus !== 'denied') permissionStatus = 'granted';
   return readPermission();
 });
 
@@ -125,7 +131,7 @@ const listPlayingPlayers = () => [...players].filter((player) => !player.paused)
 
 export const audioMock = {
   playClick: jest.fn(),
-  /** `status` is `granted`, `denied` or `undetermined`, and lasts until it is set again. */
+  /** `status` is `granted`, `denied`, `undetermined` or `expired` (Android's one-time grant), until it is set again. */
   setPermission(status) {
     permissionStatus = status;
   },

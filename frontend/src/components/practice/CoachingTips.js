@@ -6,7 +6,7 @@ import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import PanelGroup from '../ui/PanelGroup';
 import SectionHeading from '../ui/SectionHeading';
-import { formatFinding, formatPassage } from './practiceText';
+import { formatFinding, formatInlinePassage } from './practiceText';
 
 function TipRow({ tip, onPractice }) {
   const { t } = useTranslation('practice');
@@ -14,7 +14,7 @@ function TipRow({ tip, onPractice }) {
   const title = formatFinding(t, 'tips', tip);
   const subtitle = drill.hasMetronome
     ? t('tips.withMetronome', { tempoPct: drill.tempoPct })
-    : t('tips.loop', { tempoPct: drill.tempoPct, passage: formatPassage(t, drill).toLocaleLowerCase() });
+    : t('tips.loop', { tempoPct: drill.tempoPct, passage: formatInlinePassage(t, drill) });
   return (
     <ListRow
       leading={<IconTile icon="bulb-outline" tone="amber" />}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
+import { formatInlinePassage } from './practiceText';
 
 function ConditionRow({ condition }) {
   const { t } = useTranslation('practice');
@@ -28,7 +29,10 @@ function ConditionRow({ condition }) {
 export default function GoalChecklist({ assignment, attempt }) {
   const { t } = useTranslation('practice');
   if (!assignment) return null;
-  if (!attempt.countsTowardGoal) return <AppText size="small">{t('result.passageOnly')}</AppText>;
+  if (!attempt.countsTowardGoal) {
+    const passage = formatInlinePassage(t, assignment);
+    return <AppText size="small">{passage ? t('result.otherBars', { passage }) : t('result.passageOnly')}</AppText>;
+  }
   return listGoalConditions(assignment).map((condition) => <ConditionRow key={condition.kind} condition={condition} />);
 }
 

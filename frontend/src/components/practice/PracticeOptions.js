@@ -1,4 +1,4 @@
-import { MAX_TEMPO_PCT, MIN_TEMPO_PCT, scaleBpm, TEMPO_SLIDER_STEP_PCT } from '@etudio/domain';
+import { isScoredContent, MAX_TEMPO_PCT, MIN_TEMPO_PCT, scaleBpm, TEMPO_SLIDER_STEP_PCT } from '@etudio/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -36,7 +36,7 @@ export default function PracticeOptions({ piece, notation, settings }) {
         min={MIN_TEMPO_PCT}
         max={MAX_TEMPO_PCT}
         step={TEMPO_SLIDER_STEP_PCT}
-        markerValue={assignment?.goalTempo}
+        markerValue={isScoredContent(content) ? assignment?.goalTempo : undefined}
         onChange={settings.setTempoPct}
       />
       <ScrollView

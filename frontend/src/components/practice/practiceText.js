@@ -10,6 +10,11 @@ export function formatPassage(t, { barRange, timeRange }) {
   return barRange.startBar === 0 ? t('passage.fromPickup', barRange) : t('notation:barRange', barRange);
 }
 
+/** Like formatPassage, for use within a sentence. */
+export function formatInlinePassage(t, passage) {
+  return formatPassage(t, passage)?.toLocaleLowerCase();
+}
+
 /** Returns a position as it starts a sentence, and as it stands within one. */
 function formatPositions(t, { bar, startSec = 0 }) {
   if (bar === 0) return { position: t('notation:pickup'), inlinePosition: t('positions.pickup') };

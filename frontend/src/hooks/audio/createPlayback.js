@@ -62,7 +62,7 @@ export default function createPlayback(getUri) {
   }
 
   function handleProgress(run, status) {
-    // The system pauses a player for a phone call or unplugged headphones.
+    // The system pauses a player for a phone call, and on iOS for unplugged headphones.
     if (run.phase === 'playing' && !status.playing && !status.isBuffering && run.player.paused) return pause();
     if (status.playing) run.phase = 'playing';
     // Status updates are too far apart to end a range on the beat.

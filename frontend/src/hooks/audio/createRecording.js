@@ -1,4 +1,5 @@
 import { BYTES_PER_MEGABYTE, MAX_RECORDING_SEC } from '@etudio/domain';
+import { Platform } from 'react-native';
 import { createAppError } from '../../utils/errors';
 import { acquireAudioSession, RECORDING_MODE, releaseAudioSession } from './audioSession';
 import createObservableState from './createObservableState';
@@ -19,6 +20,13 @@ const IDLE_STATE = { phase: 'idle', elapsedSec: 0, level: 0, error: null };
 
 function convertToLevel(meteringDb = METER_FLOOR_DB) {
   return Math.min(1, Math.max(0, 1 - meteringDb / METER_FLOOR_DB));
+}
+
+/** iOS prefers the microphone of a Bluetooth headset, which is narrow-band and processed for speech. */
+function avoidBluetoothInput(recorder) {
+  const inputs = recorder.getAvailableInputs();
+  const builtInInput = inputs.find(({ type }) => type === 'MicrophoneBuiltIn');
+  if (builtInInput && inputs.some(({ type }) => type === 'BluetoothHFP')) recorder.setInput(builtInInput.uid);
 }
 
 /** Runs an expo-audio `recorder`. `onStop` receives `{ uri, durationSec, stopReason }` however a recording ends. */
@@ -58,6 +66,7 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     // Without the options, iOS overwrites the previous file. It also starts a merely prepared recorder when the app
     // returns to the foreground, so `record` follows at once.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    if (Platform.OS === 'ios') avoidBluetoothInput(recorder);
     recorder.record();
     timers = [setInterval(pollRecorder, POLL_INTERVAL_MS), setInterval(checkDiskSpace, DISK_CHECK_INTERVAL_MS)];
     state.update({ phase: 'recording' });
@@ -81,7 +90,9 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     timers.forEach(clearInterval);
     state.update({ phase: 'saving', level: 0 });
     try {
-      await recorder.stop();
+      // Only Android resolves with a status, which lacks `url` when the file could not be finished.
+      const status = await recorder.stop();
+      if (status && !status.url) throw createAppError('recording-unfinished', 'recorder.stop() returned no url');
       await onStop({ uri: recorder.uri, durationSec: Math.min(elapsedSec, MAX_RECORDING_SEC), stopReason });
       resetState();
     } catch (error) {

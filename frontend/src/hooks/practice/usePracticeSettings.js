@@ -1,4 +1,4 @@
-import { isSamePassage } from '@etudio/domain';
+import { isSamePassage, isScoredContent } from '@etudio/domain';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import usePreference from '../usePreference';
@@ -10,7 +10,9 @@ import usePreference from '../usePreference';
 export default function usePracticeSettings({ assignment, content, contentId, goal }) {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const [savedTempoPct, saveTempoPct] = usePreference(`tempo:${assignment?.id ?? contentId}`, goal.startTempo);
+  // A teacher sets no tempos for content without scores.
+  const startTempoPct = isScoredContent(content) ? goal.startTempo : 100;
+  const [savedTempoPct, saveTempoPct] = usePreference(`tempo:${assignment?.id ?? contentId}`, startTempoPct);
   const [hasCountIn, setHasCountIn] = usePreference('hasCountIn', true);
 
   const assignedPassage = { barRange: assignment?.barRange ?? null, timeRange: null };

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 import { audioMock } from '../../../tests/mocks/expoAudio';
 import { advanceSeconds, getButton, pressButton, renderPractice, setAppState } from '../../../tests/practiceSupport';
 import { suspendAudioSession } from '../../hooks/audio/audioSession';
@@ -77,6 +78,29 @@ describe('a recording', () => {
       directory: 'document',
       android: { audioSource: 'voice_recognition' },
     });
+  });
+
+  test("avoids a Bluetooth headset's microphone, which only iOS would choose", async () => {
+    await renderPractice();
+    const { getAvailableInputs, setInput } = audioMock.getRecorder();
+    getAvailableInputs.mockReturnValue([
+      { type: 'BluetoothHFP', uid: 'headset' },
+      { type: 'MicrophoneBuiltIn', uid: 'built-in' },
+    ]);
+
+    await pressButton('Record');
+
+    expect(setInput.mock.calls).toEqual(Platform.select({ ios: [['built-in']], android: [] }));
+  });
+
+  test('is reported, and not queued, when Android cannot finish its file', async () => {
+    const { session } = await renderWhileRecording();
+    jest.spyOn(audioMock.getRecorder(), 'stop').mockResolvedValue({ isRecording: false });
+
+    await pressButton('Stop');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn't finish/);
+    expect(listQueuedAttempts(session)).toEqual([]);
   });
 
   test('silences the reference', async () => {
@@ -213,6 +237,15 @@ describe('the microphone permission', () => {
 
     expect(getButton('Record')).toBeDisabled();
     expect(adapters.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('can be requested again after a one-time grant expired', async () => {
+    audioMock.setPermission('expired');
+    await renderPractice();
+
+    await pressButton('Allow microphone');
+
+    expect(getButton('Record')).toBeEnabled();
   });
 
   test('is read again on return from the settings', async () => {

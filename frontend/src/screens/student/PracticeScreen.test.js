@@ -45,6 +45,12 @@ describe('the piece', () => {
     expect(screen.getByRole('radio', { name: 'Timeline' })).not.toBeChecked();
   });
 
+  test('names the assigned bars when others are chosen', async () => {
+    await renderPractice({ params: DRILL_PARAMS, assignment: { barRange: { startBar: 3, endBar: 4 } } });
+
+    expect(screen.getByText('Only the homework counts toward your goal: bars 3–4.')).toBeOnTheScreen();
+  });
+
   test("keeps an assignment's files on the phone", async () => {
     const { session } = await renderPractice();
 
@@ -57,6 +63,12 @@ describe('the tempo', () => {
     await renderPractice();
 
     expect(screen.getByText('70% · 63 bpm')).toBeOnTheScreen();
+  });
+
+  test('starts at 100% for content without scores', async () => {
+    await renderPractice({ assignment: { content: AUDIO_ONLY_CONTENT, startTempo: 70 } });
+
+    expect(screen.getByText('100%')).toBeOnTheScreen();
   });
 
   test('is remembered for the assignment', async () => {

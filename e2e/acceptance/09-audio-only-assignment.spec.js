@@ -3,7 +3,7 @@ import { writePerformanceFile } from '@etudio/dev/fixtures/performanceAudio.js';
 import { chooseOption, fillField, getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { assignOpenPiece } from '../support/library.js';
-import { listStoredAttempts, recordAttempt, SCALE_ID } from '../support/practice.js';
+import { listStoredAttempts, recordAttempt, SCALE_ID, writeCountedInPerformance } from '../support/practice.js';
 
 test('acceptance 9: a student hears an audio-only assignment, and attempts are unscored', async ({
   backend,
@@ -11,7 +11,7 @@ test('acceptance 9: a student hears an audio-only assignment, and attempts are u
 }) => {
   const teacher = await createTeacher(backend);
   const student = await createStudent(backend, { teacher });
-  const attemptPath = writePerformanceFile(SCALE_ID, { barRange: { startBar: 1, endBar: 1 } });
+  const attemptPath = writeCountedInPerformance(SCALE_ID, { tempoPct: 70, barRange: { startBar: 1, endBar: 1 } });
   const teacherPage = await openPhone(teacher, { microphonePath: writePerformanceFile('ode-to-joy-violin') });
 
   await pressButton(teacherPage, 'Library');

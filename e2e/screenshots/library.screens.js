@@ -40,7 +40,7 @@ test('library of a teacher', async ({ backend, openPhone }) => {
   await pressButton(page, 'Instrument');
   await captureScreen(page, 'library-list-filter');
   await page.getByRole('radio', { name: 'Violin' }).click();
-  await page.getByTestId('incipit').nth(3).waitFor();
+  await page.getByTestId('incipit').nth(2).waitFor();
   await captureScreenVariants(page, 'library-list-teacher');
   await fillSearch(page, 'bagpipes');
   await captureScreen(page, 'library-list-no-match');
@@ -153,4 +153,12 @@ test('recording an audio-only assignment', async ({ backend, openPhone }) => {
   await chooseOption(page, 'Instrument', 'Violin');
   await pressButton(page, 'Save to library');
   await captureScreen(page, 'library-detail-queued');
+});
+
+test('recording with the microphone denied', async ({ backend, openPhone }) => {
+  const page = await openPhone(await createTeacher(backend), { permissions: [] });
+  await pressButton(page, 'Library');
+  await pressButton(page, 'Record');
+  await getText(page, 'Etudio needs the microphone').waitFor();
+  await captureScreen(page, 'library-record-denied');
 });

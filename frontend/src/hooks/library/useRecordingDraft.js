@@ -4,10 +4,14 @@ import { deletePath } from '../../store/media/mediaPaths';
 import { findRecordingDraft, storeRecordingDraft } from '../../store/media/recordingDrafts';
 import useSession from '../useSession';
 
-/** Returns the teacher's unsaved recording as `draft`: undefined while it is looked up, and null when there is none. */
+/**
+ * Returns the teacher's unsaved recording as `draft`: undefined while it is looked up, and null when there is none.
+ * `retryStore` is set while a finished recording could not be stored, as on a full disk.
+ */
 export default function useRecordingDraft() {
   const session = useSession();
   const [draft, setDraft] = useState(undefined);
+  const [unstoredRecording, setUnstoredRecording] = useState(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -16,7 +20,12 @@ export default function useRecordingDraft() {
   );
 
   async function storeDraft(recording) {
-    setDraft(await storeRecordingDraft(session, recording));
+    try {
+      setDraft(await storeRecordingDraft(session, recording));
+      setUnstoredRecording(null);
+    } catch {
+      setUnstoredRecording(recording);
+    }
   }
 
   async function deleteDraft() {
@@ -24,5 +33,6 @@ export default function useRecordingDraft() {
     setDraft(null);
   }
 
-  return { draft, storeDraft, deleteDraft };
+  const retryStore = unstoredRecording && (() => storeDraft(unstoredRecording));
+  return { draft, storeDraft, retryStore, deleteDraft };
 }

@@ -61,6 +61,16 @@ test('keeps the recording when the teacher goes back while recording', async () 
   expect(screen.getByRole('button', { name: 'Play your recording' })).toBeOnTheScreen();
 });
 
+test('stores the recording on Retry after the disk refused it', async () => {
+  const { session } = await recordFromLibrary(5);
+  jest.spyOn(session.files, 'moveToPath').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Stop');
+
+  await pressButton('Retry');
+
+  expect(await listRecordings(session)).toHaveLength(1);
+});
+
 test('leads from the library back to an unsaved recording', async () => {
   await recordFromLibrary(5);
   await pressButton('Stop');

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashBoundary from './src/components/ui/CrashBoundary';
 import ToastHost from './src/components/ui/ToastHost';
+import useAbandonedRecordingCleanup from './src/hooks/audio/useAbandonedRecordingCleanup';
 import i18n from './src/locales/i18n';
 import RootNavigator from './src/navigation/RootNavigator';
 import { AdapterContext } from './src/store/contexts';
@@ -11,6 +12,7 @@ import ProfileProvider from './src/store/ProfileProvider';
 import ThemeProvider from './src/styles/ThemeProvider';
 
 export default function App({ adapters }) {
+  useAbandonedRecordingCleanup(adapters.files);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,14 +1,19 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+/** A phone can have a network link that does not reach the server, as behind a captive portal. Both count as offline. */
 const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOnline: true },
+  initialState: { hasLink: true, isReachable: true },
   reducers: {
-    setOnline: (state, { payload }) => ({ isOnline: payload }),
+    setOnline: (state, { payload }) => ({ hasLink: payload, isReachable: true }),
+    setReachable: (state, { payload }) => ({ ...state, isReachable: payload }),
   },
-  selectors: { selectIsOnline: (state) => state.isOnline },
+  selectors: {
+    selectHasLink: (state) => state.hasLink,
+    selectIsOnline: (state) => state.hasLink && state.isReachable,
+  },
 });
 
-export const { setOnline } = connectionSlice.actions;
-export const { selectIsOnline } = connectionSlice.selectors;
+export const { setOnline, setReachable } = connectionSlice.actions;
+export const { selectHasLink, selectIsOnline } = connectionSlice.selectors;
 export default connectionSlice;

@@ -1,6 +1,5 @@
-import { reconnectClient } from '../api/clientService';
 import { describeReason } from '../utils/errors';
-import { selectIsOnline, setOnline } from './connectionSlice';
+import { setOnline } from './connectionSlice';
 import createAppStore from './createAppStore';
 import createMediaCache from './media/createMediaCache';
 import { persistProfileState, readProfileState } from './profileStorage';
@@ -8,6 +7,7 @@ import createWriteQueue from './queue/createWriteQueue';
 import { sendQueueEntry } from './queue/queueOperations';
 import { writeQueue } from './queue/queueStorage';
 import { showToast } from './toastSlice';
+import trackConnection from './trackConnection';
 
 /** Returns the session of nobody: a store for the connection state and toasts, and the guest client. */
 export function openGuestSession({ getClient, watchConnection }) {
@@ -32,17 +32,8 @@ export async function openProfileSession({ getClient, createMediaStore, files, w
       writeQueue(userId, entries).catch(() => store.dispatch(showToast(describeReason('storage-full')))),
   });
 
-  function handleConnectionChange(isOnline) {
-    if (isOnline === selectIsOnline(store.getState())) return;
-    store.dispatch(setOnline(isOnline));
-    if (isOnline) {
-      reconnectClient(client);
-      queue.resume();
-    }
-  }
-
   const stopPersisting = persistProfileState(userId, store);
-  const stopWatching = watchConnection(handleConnectionChange);
+  const stopWatching = trackConnection(services, { watchConnection, onReconnect: queue.resume });
   queue.resume();
 
   function closeSession() {

@@ -48,6 +48,9 @@ const cacheSlice = createSlice({
         evictEntries(state);
       },
     },
+    removeQueryResult(state, { payload: key }) {
+      delete state.entries[key];
+    },
     retainQuery(state, { payload: key }) {
       state.listenerCounts[key] = (state.listenerCounts[key] ?? 0) + 1;
     },
@@ -63,6 +66,6 @@ const cacheSlice = createSlice({
   },
 });
 
-export const { storeQueryResult, retainQuery, releaseQuery } = cacheSlice.actions;
+export const { storeQueryResult, removeQueryResult, retainQuery, releaseQuery } = cacheSlice.actions;
 export const { selectQueryData } = cacheSlice.selectors;
 export default cacheSlice;

@@ -1,6 +1,6 @@
 import { getErrorReason, isRefusal } from '../../utils/errors';
 import { createId } from '../../utils/ids';
-import { selectIsOnline } from '../connectionSlice';
+import { selectHasLink } from '../connectionSlice';
 import { addEntry, removeEntry, selectQueueEntries, updateEntry } from './queueSlice';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -33,7 +33,7 @@ export default function createWriteQueue({ store, sendEntry, saveEntries }) {
   }
 
   function sendReadyEntries() {
-    if (!isRunning || !selectIsOnline(store.getState())) return;
+    if (!isRunning || !selectHasLink(store.getState())) return;
     for (const entry of getEntries()) {
       if (isReady(entry)) processEntry(entry);
     }

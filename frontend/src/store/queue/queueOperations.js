@@ -1,5 +1,5 @@
 import { markAssignmentReviewed } from '../../api/assignmentService';
-import { createAttempt, requestScoring } from '../../api/attemptService';
+import { createAttempt, deleteUnsentAttempt, requestScoring } from '../../api/attemptService';
 import { createComment } from '../../api/commentService';
 import { createContent, updateContent } from '../../api/contentService';
 import { createMessage } from '../../api/messageService';
@@ -29,6 +29,7 @@ async function sendAudioOnlyContent({ client, files, mediaStore, mediaCache }, {
 /** How each kind of queue entry is sent: `(session, entry) => Promise`. Each can be repeated after any failure. */
 const OPERATIONS_BY_KIND = {
   attempt: sendAttempt,
+  attemptDeletion: ({ client }, { payload }) => deleteUnsentAttempt(client, payload.attemptId),
   attemptRetry: ({ client }, { payload }) => requestScoring(client, payload.attemptId),
   comment: ({ client }, { id, payload }) => createComment(client, id, payload),
   content: sendAudioOnlyContent,

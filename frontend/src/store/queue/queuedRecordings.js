@@ -15,6 +15,7 @@ export async function queueRecording({ userId, files, writeQueue }, { uri, title
 
 /** Removes a queue entry, and its recording when it has one. */
 export async function discardQueuedWrite({ files, writeQueue }, entry) {
+  if (entry.kind === 'attempt') await writeQueue.enqueue({ kind: 'attemptDeletion', payload: { attemptId: entry.id } });
   await writeQueue.discardEntry(entry.id);
   if (entry.payload.filePath) await deletePath(files, entry.payload.filePath);
 }

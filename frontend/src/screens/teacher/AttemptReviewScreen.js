@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import ReviewView from '../../components/homework/ReviewView';
+import RecordScreen from '../../components/ui/RecordScreen';
+import { useAssignment } from '../../hooks/homework/homeworkQueries';
+import useCloseForm from '../../hooks/useCloseForm';
+
+export default function AttemptReviewScreen({ route }) {
+  const { t } = useTranslation('homework');
+  const closeForm = useCloseForm();
+  const query = useAssignment(route.params.assignmentId);
+  return (
+    <RecordScreen title={t('review.title')} query={query}>
+      {(assignment) => (
+        <ReviewView
+          key={assignment.id}
+          title={t('review.title')}
+          assignment={assignment}
+          attemptId={route.params.attemptId}
+          onReviewed={() => closeForm(t('review.done'))}
+        />
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
+import { REFERENCE_VERSION } from '@etudio/scoring';
 import pMap from 'p-map';
 import { buildContentFields } from '../src/content/contentRecords.js';
 import { readRecord } from '../src/core/firestoreRecords.js';
@@ -40,7 +41,10 @@ async function importEntry(context, entry, { directory, publisher, soundFontPath
   if (existing && existing.publisher !== publisher) {
     throw new Error(`id is in use by ${existing.publisher ?? 'a teacher'}`);
   }
-  const importHash = calculateHash([JSON.stringify(entry), ...Object.values(files).map(({ bytes }) => bytes)]);
+  const importHash = calculateHash([
+    JSON.stringify([REFERENCE_VERSION, entry]),
+    ...Object.values(files).map(({ bytes }) => bytes),
+  ]);
   if (existing?.importHash === importHash) return false;
 
   const prepared = await prepareEntry(entry, files, { publisher, soundFontPath });

@@ -4,10 +4,7 @@ import { analyzeReference, inspectAudio, scoreAttempt, ScoringError } from '@etu
 
 async function scoreAgainstReferenceFile({ referencePath, ...options }) {
   const reference = JSON.parse(await readFile(referencePath, 'utf8'));
-  return scoreAttempt({ ...options, reference }).catch((error) => {
-    const isEmptyPassage = error instanceof RangeError && (options.barRange || options.timeRange);
-    throw isEmptyPassage ? new ScoringError('no-match', error.message) : error;
-  });
+  return scoreAttempt({ ...options, reference });
 }
 
 const OPERATIONS = { analyzeReference, inspectAudio, scoreAttempt: scoreAgainstReferenceFile };

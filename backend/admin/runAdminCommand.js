@@ -1,4 +1,4 @@
-import { emailSchema, nameSchema, SUBSCRIPTION_PLANS, SUBSCRIPTION_STATUSES } from '@etudio/domain';
+import { emailSchema, MAX_NAME_LENGTH, nameSchema, SUBSCRIPTION_PLANS, SUBSCRIPTION_STATUSES } from '@etudio/domain';
 import commander from 'commander';
 import { z } from 'zod';
 import { findUserByEmail } from '../src/accounts/authUsers.js';
@@ -17,7 +17,7 @@ function createOptionParser(schema, expectedForm) {
 }
 
 const parseEmail = createOptionParser(emailSchema, 'an email address');
-const parseName = createOptionParser(nameSchema, '1 to 80 characters');
+const parseName = createOptionParser(nameSchema, `1 to ${MAX_NAME_LENGTH} characters`);
 const parseInstant = createOptionParser(
   z.union([z.iso.date(), z.iso.datetime({ offset: true })]).transform(Date.parse),
   'YYYY-MM-DD, or an ISO 8601 time with a zone',

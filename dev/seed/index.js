@@ -1,5 +1,6 @@
 import { deleteUser } from '@etudio/backend/src/accounts/deletion/deleteUser.js';
-import { importBuiltCatalog, submitAttempt } from '../fixtures/homework.js';
+import { importBuiltCatalog } from '../fixtures/catalog.js';
+import { submitAttempt } from '../fixtures/homework.js';
 import { inviteStudent } from '../fixtures/invites.js';
 import { HOMEWORK_PLANS, LIBRARY_PRACTICE } from './homeworkPlans.js';
 import { seedConversations } from './seedConversations.js';

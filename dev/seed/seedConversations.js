@@ -1,5 +1,6 @@
 import { subDays, subMinutes } from 'date-fns';
-import { addMessage, addPastLesson } from '../fixtures/messages.js';
+import { addPastLesson } from '../fixtures/liveLessons.js';
+import { addMessage } from '../fixtures/messages.js';
 
 /** Adds messages, of which the last in each thread is unread, and one past live lesson. */
 export async function seedConversations(context, { teacher, parent, mia, sofia, leo }) {

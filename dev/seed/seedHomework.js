@@ -2,7 +2,7 @@ import { readCatalogEntry } from '@etudio/catalog';
 import { formatCalendarDate } from '@etudio/domain';
 import { addDays, addMinutes, min, set, subDays, subMinutes } from 'date-fns';
 import { callAs } from '../fixtures/callAs.js';
-import { addComment, assignPiece, fixClock, submitAttempt } from '../fixtures/homework.js';
+import { addComment, assignPiece, submitAttempt, withFixedClock } from '../fixtures/homework.js';
 import { synthesizePerformance } from '../fixtures/performanceAudio.js';
 
 const ERROR_TYPES = ['wrong', 'late', 'early', 'missed'];
@@ -49,7 +49,7 @@ async function seedAssignment(context, { teacher, student, uploads }, plan) {
   const performances = { catalogId, barRange: assignment.barRange, attempts: plan.attempts };
   const lastAttempt = await submitAttempts(context, { assignment }, performances);
 
-  const reviewContext = lastAttempt ? fixClock(context, addMinutes(lastAttempt.recordedAt, 20)) : context;
+  const reviewContext = lastAttempt ? withFixedClock(context, addMinutes(lastAttempt.recordedAt, 20)) : context;
   const input = { assignmentId: assignment.id };
   if (plan.comment) await addComment(reviewContext, { assignment, attemptId: lastAttempt.id, text: plan.comment });
   if (plan.isReviewed) await callAs(reviewContext, teacher, 'markAssignmentReviewed', input);

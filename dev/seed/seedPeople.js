@@ -1,5 +1,5 @@
 import { addDays, subDays } from 'date-fns';
-import { fixClock } from '../fixtures/homework.js';
+import { withFixedClock } from '../fixtures/homework.js';
 import { createParent, createStudent, createTeacher } from '../fixtures/people.js';
 
 const ACCOUNT_AGE_DAYS = 60;
@@ -29,7 +29,7 @@ async function resolveValues(promisesByName) {
 /** Creates ACCOUNTS and the children `mia` and `ken`, and returns their user records by those names. */
 export async function seedPeople(currentContext, emailSuffix) {
   const now = currentContext.getNow();
-  const context = fixClock(currentContext, subDays(now, ACCOUNT_AGE_DAYS));
+  const context = withFixedClock(currentContext, subDays(now, ACCOUNT_AGE_DAYS));
   const createAccount = (createUser, account, details) =>
     createUser(context, { name: account.name, email: getAccountEmail(account, emailSuffix), ...details });
   const subscribed = { subscription: { plan: 'annual', periodEnd: addDays(now, 365 - ACCOUNT_AGE_DAYS) } };

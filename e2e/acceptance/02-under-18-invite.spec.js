@@ -1,17 +1,12 @@
 import { readRecords } from '@etudio/backend/src/core/firestoreRecords.js';
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { inviteStudent, readInviteCode } from '@etudio/dev/fixtures/invites.js';
 import { createTeacher, createTestEmail } from '@etudio/dev/fixtures/people.js';
 import { createParentAccount, enterCode, fillChildInvite, handOverPhone, waitForEmail } from '../support/accounts.js';
 import { getButton, getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import {
-  listStoredAttempts,
-  readShownScores,
-  recordAttempt,
-  SCALE_ID,
-  writeCountedInPerformance,
-} from '../support/practice.js';
+import { listStoredAttempts, readShownScores, recordAttempt, writeCountedInPerformance } from '../support/practice.js';
 
 async function readOnlyChild({ auth, db }, parentEmail) {
   const { uid } = await auth.getUserByEmail(parentEmail);

@@ -1,4 +1,4 @@
-import { importPiece } from '@etudio/dev/fixtures/homework.js';
+import { importPiece } from '@etudio/dev/fixtures/catalog.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { getText, pressButton, setSlider } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';

@@ -1,3 +1,4 @@
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { submitAttempt } from '@etudio/dev/fixtures/homework.js';
 import { getText, pressButton, setSlider } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
@@ -7,7 +8,6 @@ import {
   readShownScores,
   readStoredAssignment,
   recordAttempt,
-  SCALE_ID,
   writeCountedInPerformance,
 } from '../support/practice.js';
 

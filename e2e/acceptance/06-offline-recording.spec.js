@@ -1,3 +1,4 @@
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { getText, pressButton, signIn } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import {
@@ -5,7 +6,6 @@ import {
   listStoredAttempts,
   readShownScores,
   recordAttempt,
-  SCALE_ID,
   writeCountedInPerformance,
 } from '../support/practice.js';
 

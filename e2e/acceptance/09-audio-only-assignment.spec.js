@@ -1,9 +1,10 @@
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { writePerformanceFile } from '@etudio/dev/fixtures/performanceAudio.js';
 import { chooseOption, fillField, getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { assignOpenPiece } from '../support/library.js';
-import { listStoredAttempts, recordAttempt, SCALE_ID, writeCountedInPerformance } from '../support/practice.js';
+import { listStoredAttempts, recordAttempt, writeCountedInPerformance } from '../support/practice.js';
 
 test('acceptance 9: a student hears an audio-only assignment, and attempts are unscored', async ({
   backend,

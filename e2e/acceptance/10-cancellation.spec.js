@@ -1,5 +1,6 @@
 import { readSubscription } from '@etudio/backend/src/billing/subscriptionRecords.js';
-import { assignPiece, importPiece } from '@etudio/dev/fixtures/homework.js';
+import { importPiece } from '@etudio/dev/fixtures/catalog.js';
+import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { addDays, format } from 'date-fns';
 import { getButton, getText, pressButton } from '../support/actions.js';

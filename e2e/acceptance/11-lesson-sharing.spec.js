@@ -1,5 +1,5 @@
+import { importPiece } from '@etudio/dev/fixtures/catalog.js';
 import { createUpload } from '@etudio/dev/fixtures/content.js';
-import { importPiece } from '@etudio/dev/fixtures/homework.js';
 import { createTeacher } from '@etudio/dev/fixtures/people.js';
 import { fillField, getButton, getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { readCatalogEntry } from '@etudio/catalog';
-import { createAudioOnlyContent } from '@etudio/dev/fixtures/content.js';
+import { createAudioOnlyContent, SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { writePerformanceFile } from '@etudio/dev/fixtures/performanceAudio.js';
@@ -12,7 +12,6 @@ import {
   readShownScores,
   readStoredAssignment,
   recordAttempt,
-  SCALE_ID,
   writeCountedInPerformance,
 } from '../support/practice.js';
 
@@ -48,10 +47,8 @@ test('an upload with feedback is assigned, played and scored', async ({ backend,
   await expect(studentPage.getByLabel('0:01: wrong note')).toBeVisible();
 });
 
-test("a teacher's recording survives a restart before it is saved, and is saved offline", async ({
-  backend,
-  openPhone,
-}) => {
+/** Records a draft as a new teacher and returns the page, which shows the draft's form. */
+async function recordDraft({ backend, openPhone }) {
   const microphonePath = writePerformanceFile(SCALE_ID, { barRange: { startBar: 1, endBar: 1 } });
   const page = await openPhone(await createTeacher(backend), { microphonePath });
   await pressButton(page, 'Library');
@@ -59,10 +56,22 @@ test("a teacher's recording survives a restart before it is saved, and is saved 
   await getText(page, 'Ready when you are').waitFor();
   await recordAttempt(page, microphonePath);
   await getButton(page, 'Record again').waitFor();
+  return page;
+}
+
+test("a teacher's recording survives a restart before it is saved", async ({ backend, openPhone }) => {
+  const page = await recordDraft({ backend, openPhone });
 
   await page.reload();
   await pressButton(page, 'Library');
   await pressButton(page, 'Finish');
+
+  await expect(getButton(page, 'Record again')).toBeVisible();
+});
+
+test("a teacher's recording is saved offline", async ({ backend, openPhone }) => {
+  const page = await recordDraft({ backend, openPhone });
+
   await page.context().setOffline(true);
   await fillField(page, 'Title', 'Long bows');
   await chooseOption(page, 'Instrument', 'Violin');

@@ -1,3 +1,4 @@
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { getButton, getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import {
@@ -6,7 +7,6 @@ import {
   readShownScores,
   readStoredAssignment,
   recordAttempt,
-  SCALE_ID,
   writeCountedInPerformance,
 } from '../support/practice.js';
 

@@ -1,6 +1,7 @@
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { assignToNewStudent, recordAttempt, SCALE_ID, writeCountedInPerformance } from '../support/practice.js';
+import { assignToNewStudent, recordAttempt, writeCountedInPerformance } from '../support/practice.js';
 
 test('tempo steps: reaching the target score offers the next tempo, which is remembered', async ({
   backend,

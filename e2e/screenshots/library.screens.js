@@ -1,14 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { readCatalogEntry } from '@etudio/catalog';
-import { createAudioOnlyContent, createUpload, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
-import { importBuiltCatalog } from '@etudio/dev/fixtures/homework.js';
+import { importBuiltCatalog } from '@etudio/dev/fixtures/catalog.js';
+import { createAudioOnlyContent, createUpload, SCALE_ID, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { writePerformanceFile } from '@etudio/dev/fixtures/performanceAudio.js';
 import { createScannedScore } from '@etudio/dev/fixtures/scannedScore.js';
 import { chooseOption, fillField, getButton, getText, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { chooseFile, getScoreCanvas, openLibraryItem, fillSearch } from '../support/library.js';
-import { SCALE_ID } from '../support/practice.js';
 import { captureScreen, captureScreenVariants } from '../support/screenshots.js';
 
 async function createUploadInState(backend, options, fields) {

@@ -1,5 +1,5 @@
 import { PORTS } from '@etudio/dev/addresses.js';
-import { createAudioOnlyContent, createUpload } from '@etudio/dev/fixtures/content.js';
+import { createAudioOnlyContent, createUpload, SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { assignPiece, submitAttempt } from '@etudio/dev/fixtures/homework.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { getButton, getText, pressButton } from '../support/actions.js';
@@ -10,17 +10,11 @@ import {
   listStoredAttempts,
   playIntoMicrophone,
   recordAttempt,
-  SCALE_ID,
   writeCountedInPerformance,
 } from '../support/practice.js';
-import { captureScreen, captureScreenVariants } from '../support/screenshots.js';
+import { captureScreen, captureScreenVariants, captureWhenShown } from '../support/screenshots.js';
 
 const COUNT_UP_MS = 1000;
-
-async function captureWhenShown(page, text, name) {
-  await getText(page, text).first().waitFor();
-  await captureScreen(page, `practice-${name}`);
-}
 
 async function waitForScores(page) {
   await getButton(page, 'Try again').waitFor();
@@ -78,8 +72,8 @@ test('a piece with notation, from Listen to a drill', async ({ backend, openPhon
   await captureScreen(page, 'practice-practice-listening');
 
   const performance = playIntoMicrophone(page, microphonePath);
-  await captureWhenShown(page, 'Get ready', 'practice-count-in');
-  await captureWhenShown(page, /^0:1\d$/, 'practice-recording');
+  await captureWhenShown(page, 'Get ready', 'practice-practice-count-in');
+  await captureWhenShown(page, /^0:1\d$/, 'practice-practice-recording');
   await performance;
   await pressButton(page, 'Stop');
   await waitForScores(page);
@@ -89,9 +83,9 @@ test('a piece with notation, from Listen to a drill', async ({ backend, openPhon
   await page.getByRole('slider', { name: 'Position in the recording' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'practice-result-note-selected');
   await pressButton(page, /Bar 3: you played/);
-  await captureWhenShown(page, 'Just this part', 'practice-drill');
+  await captureWhenShown(page, 'Just this part', 'practice-practice-drill');
   await pressButton(page, 'Bars 3–4');
-  await captureWhenShown(page, 'Choose a passage', 'practice-choose-bars');
+  await captureWhenShown(page, 'Choose a passage', 'practice-practice-choose-bars');
 });
 
 test('a recording made offline that meets the goal', async ({ backend, openPhone }) => {
@@ -101,15 +95,15 @@ test('a recording made offline that meets the goal', async ({ backend, openPhone
 
   await pressButton(page, 'Practice');
   await page.getByTestId('notation').waitFor();
-  await captureWhenShown(page, 'Open settings', 'practice-microphone-denied');
+  await captureWhenShown(page, 'Open settings', 'practice-practice-microphone-denied');
 
   await page.context().grantPermissions(['microphone']);
   await page.context().setOffline(true);
   await pressButton(page, 'Back');
   await pressButton(page, 'Practice');
-  await captureWhenShown(page, 'will be sent later', 'practice-offline');
+  await captureWhenShown(page, 'will be sent later', 'practice-practice-offline');
   await recordAttempt(page, microphonePath);
-  await captureWhenShown(page, 'Uploading', 'result-offline');
+  await captureWhenShown(page, 'Uploading', 'practice-result-offline');
 
   await page.context().setOffline(false);
   await waitForScores(page);
@@ -124,7 +118,7 @@ test("a teacher's upload", async ({ backend, openPhone }) => {
   await page.getByRole('radio', { name: 'Timeline' }).click();
   await captureScreen(page, 'practice-practice-timeline');
   await pressButton(page, 'All of it');
-  await captureWhenShown(page, 'Choose a passage', 'practice-choose-times');
+  await captureWhenShown(page, 'Choose a passage', 'practice-practice-choose-times');
   await pressButton(page, 'Done');
 
   await recordAttempt(page, microphonePath);
@@ -135,16 +129,16 @@ test("a teacher's upload", async ({ backend, openPhone }) => {
 test('audio-only homework, and results without scores', async ({ backend, openPhone }) => {
   const { page, student, microphonePath } = await openTeacherContent({ backend, openPhone }, createAudioOnlyContent);
 
-  await captureWhenShown(page, 'Listen, then play', 'practice-audio-only');
+  await captureWhenShown(page, 'Listen, then play', 'practice-practice-audio-only');
   await recordAttempt(page, microphonePath);
-  await captureWhenShown(page, 'Sent to the teacher', 'result-unscored');
+  await captureWhenShown(page, 'Sent to the teacher', 'practice-result-unscored');
 
   const [{ id }] = await listStoredAttempts(backend, student);
   const attemptReference = backend.db.doc(`attempts/${id}`);
   await attemptReference.update({ state: 'failed', failureReason: 'no-signal', attemptNumber: null });
-  await captureWhenShown(page, "We couldn't hear", 'result-no-signal');
+  await captureWhenShown(page, "We couldn't hear", 'practice-result-no-signal');
   await attemptReference.update({ failureReason: 'timeout' });
-  await captureWhenShown(page, 'Scoring took too long', 'result-timeout');
+  await captureWhenShown(page, 'Scoring took too long', 'practice-result-timeout');
 
   await refuseNextCall(page);
   await stallUploads(page);
@@ -154,8 +148,8 @@ test('audio-only homework, and results without scores', async ({ backend, openPh
     .first()
     .waitFor();
   await pressButton(page, 'Stop');
-  await captureWhenShown(page, "recording couldn't be sent", 'result-refused');
+  await captureWhenShown(page, "recording couldn't be sent", 'practice-result-refused');
   await pressButton(page, 'Retry');
-  await captureWhenShown(page, 'Sending your recording', 'result-sending');
-  await captureWhenShown(page, 'longer than usual', 'result-slow');
+  await captureWhenShown(page, 'Sending your recording', 'practice-result-sending');
+  await captureWhenShown(page, 'longer than usual', 'practice-result-slow');
 });

@@ -1,15 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { readRecords } from '@etudio/backend/src/core/firestoreRecords.js';
 import { readCatalogEntry } from '@etudio/catalog';
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { writePerformanceFile } from '@etudio/dev/fixtures/performanceAudio.js';
 import { findPickupSec, planCountIn } from '@etudio/domain';
 import wavefile from 'wavefile';
 import { getButton, pressButton } from './actions.js';
-
-/** The shortest catalog piece: four bars, 15 notes. */
-export const SCALE_ID = 'd-major-scale-violin';
 
 /** Creates a teacher and an adult student, and assigns the scale, or another `contentId`, with `goal`. */
 export async function assignToNewStudent(backend, goal) {

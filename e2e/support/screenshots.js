@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '@etudio/dev/environment.js';
+import { getText } from './actions.js';
 import { PHONE_CONTEXT_OPTIONS } from './browser.js';
 
 const SETTLE_DELAY_MS = 400;
@@ -33,4 +34,10 @@ export async function captureScreenVariants(page, name) {
     await captureScreen(page, `${name}.${variant}`);
   }
   await page.setViewportSize(PHONE_CONTEXT_OPTIONS.viewport);
+}
+
+/** Waits until `text` is visible, then saves the screen with `capture`. */
+export async function captureWhenShown(page, text, name, capture = captureScreen) {
+  await getText(page, text).first().waitFor();
+  await capture(page, name);
 }

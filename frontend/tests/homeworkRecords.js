@@ -1,4 +1,4 @@
-import { getCalendarDate } from '@etudio/domain';
+import { EMPTY_ATTEMPT_SUMMARY, getCalendarDate } from '@etudio/domain';
 import { addDays } from 'date-fns';
 import { USER_IDS } from './records';
 
@@ -56,13 +56,7 @@ export function buildAssignment(fields) {
     barRange: null,
     status: 'assigned',
     open: true,
-    attemptCount: 0,
-    bestTotal: null,
-    bestTotalAtGoalTempo: null,
-    topTempoPct: null,
-    firstAttempt: null,
-    bestAttempt: null,
-    latestAttempt: null,
+    ...EMPTY_ATTEMPT_SUMMARY,
     latestComment: null,
     submittedAt: null,
     submittedLate: false,

@@ -43,7 +43,7 @@ export function getButton(name) {
 }
 
 /** Unlike userEvent, this leaves the clock alone. */
-export function pressButton(name) {
+export function firePressEvent(name) {
   return fireEventAsync.press(getButton(name));
 }
 

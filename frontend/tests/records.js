@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 // One small studio, as the records that queries return.
 export const USER_IDS = { teacher: 'teacher-1', student: 'student-1', parent: 'parent-1' };
-
-const DAY_MS = 86_400_000;
 
 function buildUser(role, fields) {
   return {
@@ -60,7 +60,7 @@ export function buildSubscription(fields) {
     plan: 'monthly',
     status: 'active',
     source: 'web',
-    periodEnd: Date.now() + 20 * DAY_MS,
+    periodEnd: Date.now() + 20 * millisecondsInDay,
     ...fields,
   };
 }

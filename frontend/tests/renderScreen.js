@@ -27,7 +27,7 @@ export { callFunction, watchQuery };
 
 /** The session's write queue is never started, so a test finds what a screen queued in `store.getState().queue`. */
 function createFakeSession(role, { isOnline, state, mediaJson }) {
-  const store = createAppStore({ connection: { hasLink: isOnline, isReachable: true }, ...state });
+  const store = createAppStore({ connection: { isConnected: isOnline, isReachable: true }, ...state });
   return {
     userId: USER_IDS[role] ?? null,
     role: role === 'guest' ? null : role,

@@ -1,6 +1,6 @@
 // Plays the App Store Server API, with a certificate chain that carries the two extensions that Apple's library requires.
 import { createPrivateKey } from 'node:crypto';
-import { createAppStore } from '@etudio/backend/src/adapters/appStore.js';
+import { createAppStoreAdapter } from '@etudio/backend/src/adapters/appStore.js';
 import { SignJWT } from 'jose';
 import { createCertificate } from './certificates.js';
 import { startMockServer } from './mockServer.js';
@@ -51,7 +51,7 @@ async function buildStatusResponse({ status = 1, transaction, renewal }) {
 /** Returns the production adapter on a mock that answers from `state`: `{ status, transaction, renewal }` or `{ failure }`. */
 export async function startMockAppStore(t, state = {}, settings = {}) {
   const { url, requests } = await startMockServer(t, () => state.failure ?? buildStatusResponse(state));
-  const store = createAppStore({
+  const store = createAppStoreAdapter({
     ...APP,
     issuerId: 'issuer-1',
     keyId: 'key-1',

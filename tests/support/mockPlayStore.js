@@ -1,5 +1,5 @@
 // Plays the subscription endpoints of the Google Play Developer API.
-import { createPlayStore } from '@etudio/backend/src/adapters/playStore.js';
+import { createPlayStoreAdapter } from '@etudio/backend/src/adapters/playStore.js';
 import { auth as googleAuth } from '@googleapis/androidpublisher';
 import { startMockServer } from './mockServer.js';
 
@@ -29,6 +29,6 @@ export async function startMockPlayStore(t, fields) {
 
   const auth = new googleAuth.OAuth2();
   auth.setCredentials({ access_token: 'access-token-1' });
-  const store = createPlayStore({ packageName: 'test.etudio.app', rootUrl: url, auth });
+  const store = createPlayStoreAdapter({ packageName: 'test.etudio.app', rootUrl: url, auth });
   return { store, requests, purchase, errorStatuses };
 }

@@ -4,7 +4,6 @@ import { inviteStudent, readInviteCode } from '@etudio/dev/fixtures/invites.js';
 import { TEST_PASSWORD } from '@etudio/dev/fixtures/people.js';
 import { createTestStudio } from './testStudio.js';
 
-export const DAY_MS = 86_400_000;
 export const ADULT_BIRTH_DATE = '1990-06-01';
 
 export function rejectWithOutage() {

@@ -1,11 +1,9 @@
 import { readRecord } from '@etudio/backend/src/core/firestoreRecords.js';
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { createParent, createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
 import { createTestContext } from './testContext.js';
 import { createTestMediaAdapters } from './testMedia.js';
-
-/** The catalog's shortest piece: 15 notes in bars 1-4. */
-export const SCALE_ID = 'd-major-scale-violin';
 
 async function createFamily(context, teacher) {
   const parent = await createParent(context);

@@ -1,4 +1,12 @@
-import { createLineSchema, INSTRUMENTS, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '@etudio/domain';
+import {
+  CONTENT_LEVELS,
+  createLineSchema,
+  INSTRUMENTS,
+  MAX_CONTENT_BPM,
+  MAX_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+  MIN_CONTENT_BPM,
+} from '@etudio/domain';
 import { z } from 'zod';
 import { parseJsonFile, readCatalogFile, withFileName } from './catalogFiles.js';
 
@@ -27,8 +35,8 @@ const entrySchema = z
     title: createTextSchema(MAX_TITLE_LENGTH),
     composer: createOptionalSchema(createTextSchema(MAX_NAME_LENGTH)),
     instrument: z.string().trim().toLowerCase().pipe(z.enum(INSTRUMENTS)),
-    level: createOptionalSchema(z.coerce.number().int().min(1).max(8)),
-    bpm: createOptionalSchema(z.coerce.number().int().min(20).max(300)),
+    level: createOptionalSchema(z.coerce.number().int().min(CONTENT_LEVELS[0]).max(CONTENT_LEVELS.at(-1))),
+    bpm: createOptionalSchema(z.coerce.number().int().min(MIN_CONTENT_BPM).max(MAX_CONTENT_BPM)),
     ...Object.fromEntries(FILE_FIELDS.map((field) => [field, createOptionalSchema(z.string().trim())])),
   })
   .refine(

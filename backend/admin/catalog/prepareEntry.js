@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { inspectMediaBytes } from '../../src/media/inspectMediaFile.js';
+import { inspectMediaBytes } from '../../src/media/inspectMediaBytes.js';
 import { decodeText, parseJsonFile, withFileName } from './catalogFiles.js';
 import { parseWithSchema } from './manifest.js';
 

@@ -1,14 +1,15 @@
 // The single-use codes of invites and of a child's sign-in. Only a keyed hash of a code is stored, as a document id.
 import { createHmac, randomInt } from 'node:crypto';
 import { ACCESS_CODE_ALPHABET, ACCESS_CODE_LENGTH } from '@etudio/domain';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createRefusal } from '../core/errors.js';
 import { readRecord } from '../core/firestoreRecords.js';
 import { consumeRateLimit, refundRateLimit } from '../core/rateLimit.js';
 
-const GUESS_LIMIT = { name: 'codeGuesses', maxCount: 20, windowMs: 15 * 60_000 };
+const GUESS_LIMIT = { name: 'codeGuesses', maxCount: 20, windowMs: 15 * millisecondsInMinute };
 
 // A document outlives its code, so that a late user reads "expired" or "used" rather than "unknown".
-const RETENTION_MS = 180 * 86_400_000;
+const RETENTION_MS = 180 * millisecondsInDay;
 
 function getCodeReference({ db, accessCodeSecret }, code) {
   return db.doc(`accessCodes/${createHmac('sha256', accessCodeSecret).update(code).digest('hex')}`);

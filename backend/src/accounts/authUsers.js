@@ -1,13 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createRefusal } from '../core/errors.js';
-import { readRecord } from '../core/firestoreRecords.js';
+import { readRecord, readUser } from '../core/firestoreRecords.js';
 
 // The longest that a request can run.
 const EMAIL_LOCK_LIFETIME_MS = 300_000;
-
-export function readUser(db, userId, transaction) {
-  return readRecord(db.doc(`users/${userId}`), transaction);
-}
 
 async function findAuthUserId(auth, email) {
   const { users } = await auth.getUsers([{ email }]);

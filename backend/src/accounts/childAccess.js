@@ -1,5 +1,6 @@
 // A child has no email or password, and signs in only with a custom token that a parent asks for.
 import { CHILD_CODE_LIFETIME_MINUTES, codeEntrySchema, idSchema } from '@etudio/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { requireParentLink } from '../core/access.js';
 import { createRefusal } from '../core/errors.js';
@@ -46,7 +47,7 @@ export const createChildToken = defineParentCallable(async ({ auth }, { studentI
 export const createChildCode = defineParentCallable((context, { studentId }) =>
   context.db.runTransaction(async (transaction) => {
     await expireChildCodes(context, transaction, studentId);
-    const expiresAt = context.getNow() + CHILD_CODE_LIFETIME_MINUTES * 60_000;
+    const expiresAt = context.getNow() + CHILD_CODE_LIFETIME_MINUTES * millisecondsInMinute;
     const fields = { kind: 'childSignIn', studentId, isUsed: false, expiresAt: new Date(expiresAt) };
     return { code: createAccessCode(context, transaction, fields), expiresAt };
   }),

@@ -1,12 +1,12 @@
 import { emailEntrySchema } from '@etudio/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 import { readRecord } from '../core/firestoreRecords.js';
 import { consumeRateLimit } from '../core/rateLimit.js';
 import { findUserByEmail } from './authUsers.js';
 import { buildPasswordResetEmail } from './emails/passwordEmails.js';
 
-const HOUR_MS = 3_600_000;
-const EMAIL_LIMIT = { name: 'passwordResetsByEmail', maxCount: 5, windowMs: HOUR_MS };
-const ADDRESS_LIMIT = { name: 'passwordResetsByAddress', maxCount: 30, windowMs: HOUR_MS };
+const EMAIL_LIMIT = { name: 'passwordResetsByEmail', maxCount: 5, windowMs: millisecondsInHour };
+const ADDRESS_LIMIT = { name: 'passwordResetsByAddress', maxCount: 30, windowMs: millisecondsInHour };
 
 // The callable only stores the request, so neither its answer nor its duration tells whether the email has an account.
 export const requestPasswordReset = {
@@ -15,7 +15,9 @@ export const requestPasswordReset = {
   async handler(context, { input: { email }, ipAddress }) {
     await consumeRateLimit(context, ADDRESS_LIMIT, ipAddress);
     await consumeRateLimit(context, EMAIL_LIMIT, email);
-    await context.db.collection('passwordResets').add({ email, deleteAt: new Date(context.getNow() + HOUR_MS) });
+    await context.db
+      .collection('passwordResets')
+      .add({ email, deleteAt: new Date(context.getNow() + millisecondsInHour) });
   },
 };
 

@@ -1,6 +1,6 @@
 import { codeEntrySchema } from '@etudio/domain';
+import { readUser } from '../core/firestoreRecords.js';
 import { requireAccessCode } from './accessCodes.js';
-import { readUser } from './authUsers.js';
 import { requireUsableChildCode } from './childAccess.js';
 import { findInvitedUser, requireUsableInvite } from './invites/inviteRecords.js';
 

@@ -1,4 +1,4 @@
-import { readUser } from './authUsers.js';
+import { readUser } from '../core/firestoreRecords.js';
 
 /** Returns each `{ query, fields }`: documents that hold a copy of something in `user`, and the copy's current value. */
 function listCopies(db, { id, role, name, timeZone }) {

@@ -39,7 +39,7 @@ async function convertToPurchase(verifier, { status, signedTransactionInfo, sign
  * are Apple's, as DER buffers. A purchase id is `<environment>/<originalTransactionId>`.
  * Apple's library verifies the signed data. Its API client takes no address or timeout, so `fetch` makes the request.
  */
-export function createAppStore(settings) {
+export function createAppStoreAdapter(settings) {
   const { issuerId, keyId, privateKey, bundleId, appAppleId, rootCertificates } = settings;
   const { allowsSandbox = false, apiUrls = API_URLS } = settings;
   const environments = allowsSandbox ? [Environment.PRODUCTION, Environment.SANDBOX] : [Environment.PRODUCTION];

@@ -39,7 +39,11 @@ function convertToPurchase(playPurchase) {
  * Returns the store adapter of docs/subscriptions.md for Google Play. A purchase id is the purchase token.
  * `auth` defaults to the function's service account, and `rootUrl` to Google's.
  */
-export function createPlayStore({ packageName, rootUrl, auth = new googleAuth.GoogleAuth({ scopes: API_SCOPE }) }) {
+export function createPlayStoreAdapter({
+  packageName,
+  rootUrl,
+  auth = new googleAuth.GoogleAuth({ scopes: API_SCOPE }),
+}) {
   const { purchases } = androidpublisher({ version: 'v3', auth, rootUrl, timeout: REQUEST_TIMEOUT_MS });
 
   return {

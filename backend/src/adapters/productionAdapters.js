@@ -1,10 +1,10 @@
 // Builds each outside service's adapter from environment variables, which docs/deployment.md describes.
 import { getMessaging } from 'firebase-admin/messaging';
 import { createApnsSender } from './apnsSender.js';
-import { createAppStore } from './appStore.js';
+import { createAppStoreAdapter } from './appStore.js';
 import { createFcmSender } from './fcmSender.js';
 import { createLiveAudioRooms } from './liveAudioRooms.js';
-import { createPlayStore } from './playStore.js';
+import { createPlayStoreAdapter } from './playStore.js';
 import { createS3Storage } from './s3Storage.js';
 import { createSmtpMailer } from './smtpMailer.js';
 
@@ -67,7 +67,7 @@ function createProductionApnsSender(environment) {
 
 function createProductionAppStore(environment) {
   requireSettings(environment, SETTING_NAMES.appStore);
-  return createAppStore({
+  return createAppStoreAdapter({
     issuerId: environment.APP_STORE_ISSUER_ID,
     keyId: environment.APP_STORE_KEY_ID,
     privateKey: environment.APP_STORE_PRIVATE_KEY,
@@ -101,7 +101,7 @@ export function createProductionAdapters(environment) {
     stores: {
       ...(environment.APP_STORE_KEY_ID && { appStore: createProductionAppStore(environment) }),
       ...(environment.PLAY_PACKAGE_NAME && {
-        playStore: createPlayStore({ packageName: environment.PLAY_PACKAGE_NAME }),
+        playStore: createPlayStoreAdapter({ packageName: environment.PLAY_PACKAGE_NAME }),
       }),
     },
   };

@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
 import { EMPTY_ATTEMPT_SUMMARY, idSchema, newAssignmentsSchema, pickAssignedContent } from '@etudio/domain';
+import { requireReadyContent } from '../content/contentRecords.js';
 import { requireTeacherLink } from '../core/access.js';
-import { createRefusal } from '../core/errors.js';
-import { readRecord } from '../core/firestoreRecords.js';
-import { isInLibrary } from '../media/mediaAccess.js';
 import { saveAssignment } from './assignmentRecords.js';
 import { requireBarRange, requireFutureDueAt } from './goalChecks.js';
 import { sendAssignmentNotification } from './sendAssignmentNotification.js';
@@ -24,19 +22,6 @@ const INITIAL_FIELDS = {
 /** A repeated request derives the same ids, so it creates nothing twice. */
 function deriveAssignmentId(requestId, link) {
   return createHash('sha256').update(`${link.id}/${requestId}`).digest('hex').slice(0, ID_LENGTH);
-}
-
-async function requireAssignableContent(db, transaction, { contentId, teacherId }) {
-  const content = await readRecord(db.doc(`content/${contentId}`), transaction);
-  if (!content || content.archived || !isInLibrary(content, teacherId)) {
-    const message = `content ${contentId} is not in the library of teacher ${teacherId}`;
-    throw createRefusal('not-found', 'content-unavailable', message);
-  }
-  if (content.processing !== 'ready') {
-    const message = `processing of content ${contentId} must be ready, received ${content.processing}`;
-    throw createRefusal('failed-precondition', 'content-not-ready', message);
-  }
-  return content;
 }
 
 function buildAssignment({ requestId, link, content, goal }, now) {
@@ -65,7 +50,7 @@ export const createAssignments = {
     const assignmentIds = links.map((link) => deriveAssignmentId(requestId, link));
 
     const newAssignments = await db.runTransaction(async (transaction) => {
-      const content = await requireAssignableContent(db, transaction, { contentId, teacherId: caller.id });
+      const content = await requireReadyContent(db, { contentId, teacherId: caller.id }, transaction);
       const snapshots = await transaction.getAll(...assignmentIds.map((id) => db.doc(`assignments/${id}`)));
       const unassignedLinks = links.filter((link, index) => !snapshots[index].exists);
       const assignments = unassignedLinks.map((link) => buildAssignment({ requestId, link, content, goal }, getNow()));

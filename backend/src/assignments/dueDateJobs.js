@@ -1,12 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { readRecords } from '../core/firestoreRecords.js';
 import { saveAssignment } from './assignmentRecords.js';
 import { sendAssignmentNotification } from './sendAssignmentNotification.js';
 
 const PAGE_SIZE = 100;
-const HOUR_MS = 60 * 60 * 1000;
 // dueAt is the end of the student's day, so a reminder goes out between 16:00 and 21:00 on the day before.
-const MAX_REMINDER_LEAD_MS = 32 * HOUR_MS;
-const MIN_REMINDER_LEAD_MS = 27 * HOUR_MS;
+const MAX_REMINDER_LEAD_MS = 32 * millisecondsInHour;
+const MIN_REMINDER_LEAD_MS = 27 * millisecondsInHour;
 
 function queryUnfinishedAssignments(db) {
   return db.collection('assignments').where('open', '==', true).where('status', 'in', ['assigned', 'inProgress']);

@@ -1,4 +1,4 @@
-import { getEndOfDay, resolveTimeZone } from '@etudio/domain';
+import { getEndOfDay, normalizeBarRange, resolveTimeZone } from '@etudio/domain';
 import { createRefusal } from '../core/errors.js';
 
 /** Returns the end of `dueDate` for the student of `link`, or throws when it has passed. */
@@ -22,5 +22,5 @@ export function requireBarRange(barRange, { firstBar, lastBar }) {
     const message = `barRange must be within bars ${firstBar}-${lastBar}, received ${startBar}-${endBar}`;
     throw createRefusal('invalid-argument', 'bar-range-invalid', message);
   }
-  return startBar === firstBar && endBar === lastBar ? null : barRange;
+  return normalizeBarRange(barRange, { firstBar, lastBar });
 }

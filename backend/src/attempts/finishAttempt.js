@@ -2,7 +2,7 @@ import { applyAttempt, correctRecordedAt, getTeacherLinkId, UNCOUNTED_ATTEMPT_FI
 import { saveAssignment } from '../assignments/assignmentRecords.js';
 import { recordPractice } from '../assignments/practiceWeeks.js';
 import { sendAssignmentNotification } from '../assignments/sendAssignmentNotification.js';
-import { readRecord } from '../core/firestoreRecords.js';
+import { readRecord, readUser } from '../core/firestoreRecords.js';
 
 // A phone that reconnects sends many attempts on one assignment, and their transactions contend for it.
 const TRANSACTION_OPTIONS = { maxAttempts: 25 };
@@ -23,7 +23,7 @@ const EMPTY_RESULT = {
 async function readRelatedRecords(db, transaction, { id, studentId, teacherId, assignmentId }) {
   const [attempt, student, assignment, link] = await Promise.all([
     readRecord(db.doc(`attempts/${id}`), transaction),
-    readRecord(db.doc(`users/${studentId}`), transaction),
+    readUser(db, studentId, transaction),
     assignmentId && readRecord(db.doc(`assignments/${assignmentId}`), transaction),
     teacherId && readRecord(db.doc(`links/${getTeacherLinkId(teacherId, studentId)}`), transaction),
   ]);

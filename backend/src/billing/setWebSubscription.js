@@ -7,7 +7,7 @@ import {
   SUBSCRIPTION_STATUSES,
 } from '@etudio/domain';
 import { z } from 'zod';
-import { readRecord } from '../core/firestoreRecords.js';
+import { readUser } from '../core/firestoreRecords.js';
 import { readSubscription, saveSubscription } from './subscriptionRecords.js';
 
 const webSubscriptionSchema = z.object({
@@ -28,7 +28,7 @@ export async function setWebSubscription(context, fields) {
   const { teacherId, periodEnd = calculateDefaultPeriodEnd(input, context.getNow()) } = input;
 
   await context.db.runTransaction(async (transaction) => {
-    const user = await readRecord(context.db.doc(`users/${teacherId}`), transaction);
+    const user = await readUser(context.db, teacherId, transaction);
     if (user?.role !== 'teacher') throw new Error(`user ${teacherId} is not a teacher`);
     const current = await readSubscription(context, teacherId, transaction);
     if (isStoreSubscription(current) && isRenewingStatus(current.status)) {

@@ -1,6 +1,6 @@
+import { isInLibrary } from '@etudio/domain';
 import { createRefusal } from '../core/errors.js';
 import { readRecord, readRecords } from '../core/firestoreRecords.js';
-import { isInLibrary } from '../media/mediaAccess.js';
 
 const DEFAULT_FIELDS = {
   publisher: null,

@@ -1,7 +1,7 @@
 import { idSchema, newContentIdSchema } from '@etudio/domain';
 import { z } from 'zod';
 import { createRefusal } from '../core/errors.js';
-import { readRecord } from '../core/firestoreRecords.js';
+import { readUser } from '../core/firestoreRecords.js';
 import { copyMedia } from '../media/mediaFiles.js';
 import { buildContentFields, readOwnContent, requireReadyContent } from './contentRecords.js';
 
@@ -29,7 +29,7 @@ export const copyContent = {
     if (!original.sharedWithIds.includes(caller.id)) {
       throw createRefusal('permission-denied', 'content-not-copyable', `content ${id} is not shared with ${caller.id}`);
     }
-    const owner = await readRecord(db.doc(`users/${caller.id}`));
+    const owner = await readUser(db, caller.id);
     const mediaFields = await copyContentFiles(context, original, { ownerId: caller.id, parentId: contentId });
     const fields = buildContentFields(owner, { ...original, ...mediaFields, copiedFromId: id }, getNow());
     await db.runTransaction(async (transaction) => {

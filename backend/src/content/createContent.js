@@ -1,5 +1,5 @@
 import { newContentSchema } from '@etudio/domain';
-import { readRecord } from '../core/firestoreRecords.js';
+import { readUser } from '../core/firestoreRecords.js';
 import { requireVerifiedMedia } from '../media/mediaFiles.js';
 import { buildContentFields, readOwnContent } from './contentRecords.js';
 import { startProcessingRun } from './processingRuns.js';
@@ -16,7 +16,7 @@ export const createContent = {
   schema: newContentSchema,
   async handler(context, { caller, input: { contentId, ...details } }) {
     const { db, getNow } = context;
-    const owner = await readRecord(db.doc(`users/${caller.id}`));
+    const owner = await readUser(db, caller.id);
     await db.runTransaction(async (transaction) => {
       if (await readOwnContent(db, { contentId, ownerId: caller.id }, transaction)) return;
       await requireContentFiles(context, transaction, details, { ownerId: caller.id, parentId: contentId });

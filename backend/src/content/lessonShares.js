@@ -2,7 +2,7 @@ import { canShareContent, idSchema, MAX_SHARE_COUNT } from '@etudio/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { createRefusal } from '../core/errors.js';
-import { readRecord } from '../core/firestoreRecords.js';
+import { readRecord, readUser } from '../core/firestoreRecords.js';
 import { createContentUnavailableRefusal, requireReadyContent } from './contentRecords.js';
 
 const shareSchema = z.object({ contentId: idSchema, teacherId: idSchema });
@@ -36,7 +36,7 @@ export const shareContent = {
   roles: ['teacher'],
   schema: shareSchema,
   async handler({ db, getNow }, { caller, input: { contentId, teacherId } }) {
-    const colleague = await readRecord(db.doc(`users/${teacherId}`));
+    const colleague = await readUser(db, teacherId);
     requireColleague(colleague, caller);
     await db.runTransaction(async (transaction) => {
       const content = await requireReadyContent(db, { contentId, teacherId: caller.id }, transaction);

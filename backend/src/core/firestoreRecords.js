@@ -10,3 +10,7 @@ export async function readRecords(query, transaction) {
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map(convertToRecord);
 }
+
+export function readUser(db, userId, transaction) {
+  return readRecord(db.doc(`users/${userId}`), transaction);
+}

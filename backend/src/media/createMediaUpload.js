@@ -1,7 +1,7 @@
 import { idSchema } from '@etudio/domain';
 import { z } from 'zod';
 import { readRecord } from '../core/firestoreRecords.js';
-import { checkMediaSize } from './inspectMediaFile.js';
+import { checkMediaSize } from './inspectMediaBytes.js';
 import { canUploadMedia, matchesMedia } from './mediaAccess.js';
 import { getUploadKey } from './mediaObjects.js';
 import { createUnavailableRefusal } from './mediaRefusals.js';

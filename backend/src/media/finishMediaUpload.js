@@ -1,7 +1,7 @@
 import { idSchema } from '@etudio/domain';
 import { z } from 'zod';
 import { readRecord } from '../core/firestoreRecords.js';
-import { inspectMediaBytes } from './inspectMediaFile.js';
+import { inspectMediaBytes } from './inspectMediaBytes.js';
 import { matchesMedia } from './mediaAccess.js';
 import { createMediaUrl, getUploadKey, putVerifiedObject } from './mediaObjects.js';
 import { createIncompleteUploadRefusal, createUnavailableRefusal } from './mediaRefusals.js';

@@ -1,4 +1,4 @@
-import { runInWorker } from '../scoring/runInWorker.js';
+import { runInWorker } from '../core/runInWorker.js';
 import { PDF_FORMAT } from './mediaFormats.js';
 import { createFileRefusal } from './mediaRefusals.js';
 

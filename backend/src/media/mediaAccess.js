@@ -1,3 +1,4 @@
+import { isInLibrary } from '@etudio/domain';
 import { canReadStudentRecord } from '../core/access.js';
 import { readRecord, readRecords } from '../core/firestoreRecords.js';
 
@@ -14,11 +15,6 @@ export async function readMediaParent(db, media, transaction) {
   const parent = await readRecord(db.doc(`${media.parentCollection}/${media.parentId}`), transaction);
   const mediaFields = media.parentCollection === 'attempts' ? ['audioMediaId'] : CONTENT_MEDIA_FIELDS;
   return mediaFields.some((field) => parent?.[field] === media.id) ? parent : null;
-}
-
-/** Returns whether `content` is in the library of the user `userId`. */
-export function isInLibrary(content, userId) {
-  return content.source === 'publisher' || content.ownerId === userId || content.sharedWithIds.includes(userId);
 }
 
 async function hasAssignment(db, contentId, userField, userId) {

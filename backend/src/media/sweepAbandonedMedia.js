@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { readRecord } from '../core/firestoreRecords.js';
 import { readMediaParent } from './mediaAccess.js';
 import { deleteVerifiedObjects, UPLOAD_KEY_PREFIX } from './mediaObjects.js';
 
-const RETENTION_MS = 24 * 60 * 60 * 1000;
+const RETENTION_MS = millisecondsInDay;
 const MAX_DOCUMENTS_PER_RUN = 500;
 
 /** Returns the time at which a file that is stored at `now` is deleted, unless it is verified and attached by then. */

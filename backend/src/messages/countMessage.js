@@ -1,11 +1,11 @@
-import { createMessagePreview, getTeacherLinkId, isUnreadBy, listThreadMembers } from '@etudio/domain';
+import { getTeacherLinkId, isUnreadBy, listThreadMembers } from '@etudio/domain';
 import { readRecord } from '../core/firestoreRecords.js';
 import { sendNotification } from '../notifications/sendNotification.js';
-import { getThreadReference } from './threadRecords.js';
+import { buildLastMessage, getThreadReference } from './threadRecords.js';
 
 /** Returns the fields to merge into `thread`, which is null before its first message. */
 function buildThreadChanges(thread, message, link) {
-  const { teacherId, studentId, senderId, text, sentAt } = message;
+  const { teacherId, studentId, sentAt } = message;
   const unreadCounts = {};
   for (const { id } of listThreadMembers(link)) {
     unreadCounts[id] = (thread?.unreadCounts[id] ?? 0) + (isUnreadBy(message, id) ? 1 : 0);
@@ -14,7 +14,7 @@ function buildThreadChanges(thread, message, link) {
   const changes = { teacherId, studentId, unreadCounts };
   // Trigger events can arrive out of order.
   if (thread?.lastMessage?.sentAt > sentAt) return changes;
-  return { ...changes, lastMessage: { senderId, text: createMessagePreview(text), sentAt: new Date(sentAt) } };
+  return { ...changes, lastMessage: buildLastMessage(message) };
 }
 
 /** Adds a new message to its thread's preview and unread counts, and alerts the others. A repeat does nothing. */

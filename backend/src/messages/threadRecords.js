@@ -1,4 +1,4 @@
-import { getThreadId } from '@etudio/domain';
+import { createMessagePreview, getThreadId } from '@etudio/domain';
 
 export function getThreadReference(db, message) {
   return db.doc(`threads/${getThreadId(message)}`);
@@ -11,4 +11,9 @@ export function queryThreadMessages(db, { teacherId, studentId }) {
     .where('teacherId', '==', teacherId)
     .where('studentId', '==', studentId)
     .orderBy('sentAt', 'desc');
+}
+
+/** Returns the `lastMessage` field of a thread whose newest message is the given record. */
+export function buildLastMessage({ senderId, text, sentAt }) {
+  return { senderId, text: createMessagePreview(text), sentAt: new Date(sentAt) };
 }

@@ -1,5 +1,5 @@
 import { listNotificationKinds } from '@etudio/domain';
-import { readRecord, readRecords } from '../core/firestoreRecords.js';
+import { readRecords, readUser } from '../core/firestoreRecords.js';
 import { readDevices } from './deviceTokens.js';
 
 /** Returns the teacher, the parents and the student, in that order, each as `{ id, role, name }`; none without a link. */
@@ -16,10 +16,7 @@ export async function readParticipants({ db }, { teacherId, studentId }) {
 }
 
 async function readDestinations(context, recipient, kind) {
-  const [user, devices] = await Promise.all([
-    readRecord(context.db.doc(`users/${recipient.id}`)),
-    readDevices(context, recipient.id),
-  ]);
+  const [user, devices] = await Promise.all([readUser(context.db, recipient.id), readDevices(context, recipient.id)]);
   if (!user) return [];
   const isMuted = user.preferences.mutedNotificationKinds.includes(kind);
   return devices.map(({ token, platform }) => ({ token, platform, recipient, isMuted }));

@@ -1,3 +1,4 @@
+import { RING_TIMEOUT_MS } from '@etudio/domain';
 import { error as logError } from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 import { deleteUnregisteredToken } from './deviceTokens.js';
@@ -6,9 +7,9 @@ import { listDestinations, readParticipants } from './recipients.js';
 
 const SEND_TIMEOUT_MS = 4000;
 
-// How long the push service keeps a push for a phone that is off. A call rings for 45 seconds, and a reminder goes out
-// as late as 21:00, three hours before "tomorrow" stops being true.
-const TTL_SEC_BY_KIND = { liveLesson: 45, dueTomorrow: 3 * 60 * 60 };
+// How long the push service keeps a push for a phone that is off. A call matters only while it rings, and a reminder
+// goes out as late as 21:00, three hours before "tomorrow" stops being true.
+const TTL_SEC_BY_KIND = { liveLesson: RING_TIMEOUT_MS / 1000, dueTomorrow: 3 * 60 * 60 };
 const DEFAULT_TTL_SEC = 3 * 24 * 60 * 60;
 
 function buildPush(event, participants, { token, recipient }) {

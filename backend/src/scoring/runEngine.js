@@ -1,4 +1,4 @@
-import { runInWorker } from './runInWorker.js';
+import { runInWorker } from '../core/runInWorker.js';
 
 const WORKER_URL = new URL('./engineWorker.js', import.meta.url);
 const DEFAULT_TIMEOUT_MS = 240_000;

@@ -1,19 +1,19 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** A phone can have a network link that does not reach the server, as behind a captive portal. Both count as offline. */
+/** A phone can be on a network that does not reach the server, as behind a captive portal. Both count as offline. */
 const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { hasLink: true, isReachable: true },
+  initialState: { isConnected: true, isReachable: true },
   reducers: {
-    setOnline: (state, { payload }) => ({ hasLink: payload, isReachable: true }),
+    setOnline: (state, { payload }) => ({ isConnected: payload, isReachable: true }),
     setReachable: (state, { payload }) => ({ ...state, isReachable: payload }),
   },
   selectors: {
-    selectHasLink: (state) => state.hasLink,
-    selectIsOnline: (state) => state.hasLink && state.isReachable,
+    selectIsConnected: (state) => state.isConnected,
+    selectIsOnline: (state) => state.isConnected && state.isReachable,
   },
 });
 
 export const { setOnline, setReachable } = connectionSlice.actions;
-export const { selectHasLink, selectIsOnline } = connectionSlice.selectors;
+export const { selectIsConnected, selectIsOnline } = connectionSlice.selectors;
 export default connectionSlice;

@@ -1,4 +1,6 @@
+import pLimit from 'p-limit';
 import { signOutClient, watchSignOut } from '../api/credentialService';
+import createObservableState from '../utils/createObservableState';
 import { openGuestSession, openProfileSession } from './openSession';
 import { clearCachedData, readProfileList, writeProfileList } from './profileStorage';
 
@@ -7,20 +9,9 @@ import { clearCachedData, readProfileList, writeProfileList } from './profileSto
  * Changes run one after another, so two never open or close a session at once.
  */
 export default function createProfileManager(adapters) {
-  const listeners = new Set();
-  let snapshot = { profiles: [], session: null, error: null };
-  let lastChange = Promise.resolve();
+  const state = createObservableState({ profiles: [], session: null, error: null });
+  const enqueueChange = pLimit(1);
   let signOutUnsubscribes = [];
-
-  function publishSnapshot(fields) {
-    snapshot = { ...snapshot, ...fields };
-    for (const listener of listeners) listener();
-  }
-
-  function enqueueChange(applyChange) {
-    lastChange = lastChange.then(applyChange, applyChange);
-    return lastChange;
-  }
 
   /** Removes any of `profiles`, open or not, that loses its credentials, and stops watching the earlier list. */
   function watchProfiles(profiles) {
@@ -32,12 +23,12 @@ export default function createProfileManager(adapters) {
 
   function publishProfiles(profiles, session) {
     watchProfiles(profiles);
-    publishSnapshot({ profiles, session, error: null });
+    state.update({ profiles, session, error: null });
   }
 
   async function closeSession() {
     watchProfiles([]);
-    await snapshot.session?.close();
+    await state.getState().session?.close();
   }
 
   async function openSession(profiles, activeUserId) {
@@ -49,17 +40,18 @@ export default function createProfileManager(adapters) {
 
   async function saveProfiles(profiles, activeUserId) {
     await writeProfileList({ profiles, activeUserId });
-    if (activeUserId === snapshot.session.userId) publishProfiles(profiles, snapshot.session);
+    const { session } = state.getState();
+    if (activeUserId === session.userId) publishProfiles(profiles, session);
     else await openSession(profiles, activeUserId);
   }
 
   function omitProfile(userId) {
-    return snapshot.profiles.filter((profile) => profile.userId !== userId);
+    return state.getState().profiles.filter((profile) => profile.userId !== userId);
   }
 
   function removeProfile(userId) {
     return enqueueChange(async () => {
-      const openUserId = snapshot.session.userId;
+      const openUserId = state.getState().session.userId;
       await saveProfiles(omitProfile(userId), openUserId === userId ? null : openUserId);
       await signOutClient(adapters.getClient(userId));
       await clearCachedData(adapters.files, userId);
@@ -72,12 +64,9 @@ export default function createProfileManager(adapters) {
   }
 
   return {
-    getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    start: () => enqueueChange(restoreSession).catch((error) => publishSnapshot({ error })),
+    getSnapshot: state.getState,
+    subscribe: state.subscribe,
+    start: () => enqueueChange(restoreSession).catch((error) => state.update({ error })),
     stop: () => enqueueChange(closeSession),
 
     /** Adds a signed-in `profile`, `{ userId, role, email }`, to the phone when it is new, and opens it. */

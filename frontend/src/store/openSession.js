@@ -5,7 +5,7 @@ import createMediaCache from './media/createMediaCache';
 import { persistProfileState, readProfileState } from './profileStorage';
 import createWriteQueue from './queue/createWriteQueue';
 import { sendQueueEntry } from './queue/queueOperations';
-import { writeQueue } from './queue/queueStorage';
+import { writeQueueEntries } from './queue/queueStorage';
 import { showToast } from './toastSlice';
 import trackConnection from './trackConnection';
 
@@ -29,7 +29,7 @@ export async function openProfileSession({ getClient, createMediaStore, files, w
     sendEntry: (entry) => sendQueueEntry(services, entry),
     // On a full disk the entries stay in memory and are still sent.
     saveEntries: (entries) =>
-      writeQueue(userId, entries).catch(() => store.dispatch(showToast(describeReason('storage-full')))),
+      writeQueueEntries(userId, entries).catch(() => store.dispatch(showToast(describeReason('storage-full')))),
   });
 
   const stopPersisting = persistProfileState(userId, store);

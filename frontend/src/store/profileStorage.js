@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
 import { clearCache, readCache, writeCache } from './cache/cacheStorage';
 import { clearDirectory, getMediaDirectory, getRecordingDirectory } from './media/mediaPaths';
-import { readQueue } from './queue/queueStorage';
+import { readQueueEntries } from './queue/queueStorage';
 import { getProfileKey, readValue, removeValue, writeValue } from './versionedStorage';
 
 const PROFILE_LIST_KEY = 'etudio/profiles';
@@ -21,7 +21,7 @@ export async function readProfileState(userId) {
   const [entries, preferences, queue] = await Promise.all([
     readCache(userId),
     readValue(getProfileKey(userId, 'preferences'), {}),
-    readQueue(userId),
+    readQueueEntries(userId),
   ]);
   return { cache: { entries, listenerCounts: {} }, preferences, queue };
 }

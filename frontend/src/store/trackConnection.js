@@ -1,7 +1,7 @@
 import { reconnectClient } from '../api/clientService';
 import { watchReachability } from '../api/documentService';
 import { queryUser } from '../api/peopleService';
-import { selectHasLink, setOnline, setReachable } from './connectionSlice';
+import { selectIsConnected, setOnline, setReachable } from './connectionSlice';
 
 // Firestore also loses the server for a moment when the app returns to the foreground or changes networks.
 const UNREACHABLE_DELAY_MS = 10_000;
@@ -16,11 +16,11 @@ export default function trackConnection({ userId, client, store }, { watchConnec
     if (!isReachable) unreachableTimer = setTimeout(() => store.dispatch(setReachable(false)), UNREACHABLE_DELAY_MS);
   }
 
-  function handleLinkChange(hasLink) {
-    if (hasLink === selectHasLink(store.getState())) return;
-    store.dispatch(setOnline(hasLink));
+  function handleConnectionChange(isConnected) {
+    if (isConnected === selectIsConnected(store.getState())) return;
+    store.dispatch(setOnline(isConnected));
     restartUnreachableTimer();
-    if (!hasLink) return;
+    if (!isConnected) return;
     reconnectClient(client);
     onReconnect();
   }
@@ -34,10 +34,10 @@ export default function trackConnection({ userId, client, store }, { watchConnec
     onReconnect();
   }
 
-  const stopWatchingLink = watchConnection(handleLinkChange);
+  const stopWatchingConnection = watchConnection(handleConnectionChange);
   const stopWatchingServer = watchReachability(client, queryUser(userId), handleReachabilityChange);
   return () => {
-    stopWatchingLink();
+    stopWatchingConnection();
     stopWatchingServer();
     clearTimeout(unreachableTimer);
   };

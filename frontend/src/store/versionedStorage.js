@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // Every stored value is `{ version, value }`. A release that changes a value's form raises the version, converts older
 // values in `decodeValue`, and keeps the fixtures of each earlier version passing.
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 export function encodeValue(value) {
   return JSON.stringify({ version: STORAGE_VERSION, value });

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deleteExpiredDocuments } from '@etudio/backend/src/accounts/accountJobs.js';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
+import { millisecondsInDay } from 'date-fns/constants';
 import { assertFields } from '../../support/assertFields.js';
-import { createAccountStudio, DAY_MS } from '../../support/testAccounts.js';
+import { createAccountStudio } from '../../support/testAccounts.js';
 import { assertRefused, TEST_NOW } from '../../support/testContext.js';
 
 const GUESS_LIMIT = 20;
@@ -31,7 +32,7 @@ test('takes a lowercase code with a space', async () => {
 test('takes a code in the last millisecond of day 14', async () => {
   const { context, sendInvite, acceptInvite, readDocument } = await createAccountStudio();
   const { inviteId, code } = await sendInvite();
-  context.setNow(TEST_NOW + 14 * DAY_MS - 1);
+  context.setNow(TEST_NOW + 14 * millisecondsInDay - 1);
 
   await acceptInvite(code);
 
@@ -41,7 +42,7 @@ test('takes a code in the last millisecond of day 14', async () => {
 test('refuses a code that is exactly 14 days old, before any sweep', async () => {
   const { context, sendInvite, acceptInvite } = await createAccountStudio();
   const { code } = await sendInvite();
-  context.setNow(TEST_NOW + 14 * DAY_MS);
+  context.setNow(TEST_NOW + 14 * millisecondsInDay);
 
   await assertRefused(acceptInvite(code), 'invite-expired');
 });
@@ -98,7 +99,7 @@ test('sweeps ended rate-limit counters and keeps a recently expired code', async
   const { context, sendInvite } = await createAccountStudio();
   await sendInvite();
 
-  await deleteExpiredDocuments(context, TEST_NOW + 30 * DAY_MS);
+  await deleteExpiredDocuments(context, TEST_NOW + 30 * millisecondsInDay);
 
   const collectionIds = (await context.db.listCollections()).map(({ id }) => id);
   assert.deepEqual(collectionIds, ['accessCodes', 'invites', 'links', 'subscriptions', 'users']);

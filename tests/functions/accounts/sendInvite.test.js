@@ -4,8 +4,9 @@ import { expireInvites } from '@etudio/backend/src/accounts/accountJobs.js';
 import { readRecords } from '@etudio/backend/src/core/firestoreRecords.js';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
 import { readInviteCode } from '@etudio/dev/fixtures/invites.js';
+import { millisecondsInDay } from 'date-fns/constants';
 import { assertFields } from '../../support/assertFields.js';
-import { ADULT_BIRTH_DATE, createAccountStudio, DAY_MS, rejectWithOutage } from '../../support/testAccounts.js';
+import { ADULT_BIRTH_DATE, createAccountStudio, rejectWithOutage } from '../../support/testAccounts.js';
 import { assertRefused, TEST_NOW } from '../../support/testContext.js';
 
 const BOTH_EMAILS = { email: 'student@example.com', parentEmail: 'parent@example.com' };
@@ -120,7 +121,7 @@ test('tells the teacher when a resend fails', async (testContext) => {
 test('resends an expired invite with a code that works', async () => {
   const { context, teacher, sendInvite, sentEmails, previewCode } = await createAccountStudio();
   const { inviteId } = await sendInvite();
-  context.setNow(TEST_NOW + 15 * DAY_MS);
+  context.setNow(TEST_NOW + 15 * millisecondsInDay);
   await expireInvites(context, context.getNow());
 
   await callAs(context, teacher, 'resendInvite', { inviteId });
@@ -165,7 +166,7 @@ test('stores an invite as expired after 14 days', async () => {
   const { context, sendInvite, readDocument } = await createAccountStudio();
   const { inviteId } = await sendInvite();
 
-  await expireInvites(context, TEST_NOW + 14 * DAY_MS);
+  await expireInvites(context, TEST_NOW + 14 * millisecondsInDay);
 
   assertFields(await readDocument(`invites/${inviteId}`), { status: 'expired' });
 });

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
-import { createAudioOnlyContent, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
-import { DEFAULT_GOAL, importPiece } from '@etudio/dev/fixtures/homework.js';
+import { importPiece } from '@etudio/dev/fixtures/catalog.js';
+import { createAudioOnlyContent, SCALE_ID, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
 import { createStudent, createTeacher } from '@etudio/dev/fixtures/people.js';
+import { DEFAULT_GOAL } from '@etudio/domain';
 import { assertFields } from '../../support/assertFields.js';
 import { assertRefused } from '../../support/testContext.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 
 const { context, teacher, otherTeacher, student, otherStudent, readAssignment } = await createTestStudio();
 await importPiece(context, SCALE_ID);

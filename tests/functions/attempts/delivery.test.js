@@ -3,12 +3,13 @@ import { test } from 'node:test';
 import { failStuckAttempts } from '@etudio/backend/src/attempts/failStuckAttempts.js';
 import { finishAttempt } from '@etudio/backend/src/attempts/finishAttempt.js';
 import { processAttempt } from '@etudio/backend/src/attempts/processAttempt.js';
+import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { getAssignmentKeys, uploadAttempt } from '@etudio/dev/fixtures/homework.js';
 import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
 import { MAX_NOTE_MARK_COUNT } from '@etudio/domain';
 import { assertFields } from '../../support/assertFields.js';
 import { TEST_NOW } from '../../support/testContext.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 
 const AUDIO = synthesizePerformance(SCALE_ID);
 

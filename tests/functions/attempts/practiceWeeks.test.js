@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { processAttempt } from '@etudio/backend/src/attempts/processAttempt.js';
-import { createAudioOnlyContent } from '@etudio/dev/fixtures/content.js';
+import { createAudioOnlyContent, SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { getAssignmentKeys, submitAttempt, uploadAttempt } from '@etudio/dev/fixtures/homework.js';
 import { createStudent } from '@etudio/dev/fixtures/people.js';
 import { assertFields } from '../../support/assertFields.js';
 import { TEST_NOW } from '../../support/testContext.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 import { encodeTone } from '../media/sampleFiles.js';
 
 const FIVE_SECOND_AUDIO = encodeTone('m4a');

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
-import { createAudioOnlyContent } from '@etudio/dev/fixtures/content.js';
+import { createAudioOnlyContent, SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { submitAttempt } from '@etudio/dev/fixtures/homework.js';
 import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
 import { assertFields } from '../../support/assertFields.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 import { encodeTone } from '../media/sampleFiles.js';
 
 const { context, teacher, student, assignScale, readAssignment } = await createTestStudio();

@@ -12,13 +12,14 @@ import {
   createUpload,
   readContent,
   runProcessing,
+  SCALE_ID,
   uploadContentFiles,
 } from '@etudio/dev/fixtures/content.js';
 import { assignPiece, submitAttempt } from '@etudio/dev/fixtures/homework.js';
 import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
 import { assertFields } from '../../support/assertFields.js';
 import { assertRefused, TEST_NOW } from '../../support/testContext.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 import { encodeTone } from '../media/sampleFiles.js';
 import { countContentFiles } from './countContentFiles.js';
 

@@ -4,12 +4,19 @@ import { describe, test } from 'node:test';
 import { deleteTeacherContent } from '@etudio/backend/src/content/deleteContent.js';
 import { TEACHER_SEARCH_LIMIT } from '@etudio/backend/src/content/findTeacher.js';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
-import { createAudioOnlyContent, createUpload, readContent, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
-import { assignPiece, importPiece } from '@etudio/dev/fixtures/homework.js';
+import { importPiece } from '@etudio/dev/fixtures/catalog.js';
+import {
+  createAudioOnlyContent,
+  createUpload,
+  readContent,
+  SCALE_ID,
+  shareWithTeacher,
+} from '@etudio/dev/fixtures/content.js';
+import { assignPiece } from '@etudio/dev/fixtures/homework.js';
 import { createTeacher } from '@etudio/dev/fixtures/people.js';
 import { assertFields } from '../../support/assertFields.js';
 import { assertRefused } from '../../support/testContext.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 import { countContentFiles } from './countContentFiles.js';
 
 const { context, teacher, otherTeacher, student, parent, readDocument } = await createTestStudio();

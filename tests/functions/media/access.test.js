@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { copyMedia, deleteMediaOfParent, storeServerMedia } from '@etudio/backend/src/media/mediaFiles.js';
 import { callAs } from '@etudio/dev/fixtures/callAs.js';
-import { createAudioOnlyContent, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
+import { createAudioOnlyContent, SCALE_ID, shareWithTeacher } from '@etudio/dev/fixtures/content.js';
 import { assignPiece, getAssignmentKeys, uploadAttempt } from '@etudio/dev/fixtures/homework.js';
 import { createTeacher, linkTeacher } from '@etudio/dev/fixtures/people.js';
 import { assertRefused } from '../../support/testContext.js';
-import { createTestStudio, SCALE_ID } from '../../support/testStudio.js';
+import { createTestStudio } from '../../support/testStudio.js';
 import { encodeTone } from './sampleFiles.js';
 
 const studio = await createTestStudio();

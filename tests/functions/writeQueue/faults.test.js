@@ -17,7 +17,7 @@ import express from 'express';
 import fc from 'fast-check';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { createFaultyPhone } from '../../support/appQueue/createFaultyPhone.js';
+import { createFakePhone } from '../../support/appQueue/createFakePhone.js';
 import { RULES_PROJECT } from '../../support/rulesEnvironment.js';
 
 const RECORDING_COUNT = 200;
@@ -94,7 +94,7 @@ const assignment = await assignPiece(context, {
   barRange: PERFORMANCE.barRange,
 });
 const { takeFault, injectedFaults } = createFaultSchedule();
-const phone = createFaultyPhone({ context, student, firestore: connectAsStudent(student.id), takeFault });
+const phone = createFakePhone({ context, student, firestore: connectAsStudent(student.id), takeFault });
 const audioByAttemptId = new Map();
 
 async function recordAttempts() {

@@ -1,4 +1,5 @@
 import { idSchema, ROLES } from '@etudio/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { requireParentLink } from '../../core/access.js';
 import { createRefusal } from '../../core/errors.js';
@@ -7,7 +8,7 @@ import { deleteParent } from './deleteParent.js';
 import { deleteStudent } from './deleteStudent.js';
 import { deleteTeacher } from './deleteTeacher.js';
 
-const MAX_SIGN_IN_AGE_MS = 5 * 60_000;
+const MAX_SIGN_IN_AGE_MS = 5 * millisecondsInMinute;
 
 /** Each is `(context, userId) => deletedUserIds`, and can be repeated after a failure. */
 const DELETE_FUNCTIONS_BY_ROLE = { teacher: deleteTeacher, student: deleteStudent, parent: deleteParent };

@@ -1,6 +1,5 @@
-import { createMessagePreview } from '@etudio/domain';
 import { readRecords } from '../../core/firestoreRecords.js';
-import { queryThreadMessages } from '../../messages/threadRecords.js';
+import { buildLastMessage, queryThreadMessages } from '../../messages/threadRecords.js';
 import { revokeChildSessions } from '../childAccess.js';
 import { unlinkParent } from '../familyLinks.js';
 import { closeInvite, getApprovalReference } from '../invites/inviteRecords.js';
@@ -14,8 +13,7 @@ async function deleteMessages(db, senderId) {
     const reference = db.doc(`threads/${thread.id}`);
     const [message] = await readRecords(queryThreadMessages(db, thread).limit(1));
     if (message) {
-      const text = createMessagePreview(message.text);
-      await reference.update({ lastMessage: { senderId: message.senderId, text, sentAt: new Date(message.sentAt) } });
+      await reference.update({ lastMessage: buildLastMessage(message) });
     } else {
       await reference.delete();
     }

@@ -1,6 +1,6 @@
 import { idSchema } from '@etudio/domain';
 import { z } from 'zod';
-import { readUser } from '../authUsers.js';
+import { readUser } from '../../core/firestoreRecords.js';
 
 /** Public, because a phone that still holds a deleted user's recordings has no credentials. Ids cannot be guessed. */
 export const getAccountStatus = {

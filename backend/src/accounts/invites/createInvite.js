@@ -8,8 +8,7 @@ import {
   resolveTimeZone,
 } from '@etudio/domain';
 import { createRefusal } from '../../core/errors.js';
-import { readRecord } from '../../core/firestoreRecords.js';
-import { readUser } from '../authUsers.js';
+import { readRecord, readUser } from '../../core/firestoreRecords.js';
 import { addInvite, deriveInviteId, getInviteReference } from './inviteRecords.js';
 import { consumeInviteLimits, deliverInvite, renewInvite } from './sendInvite.js';
 

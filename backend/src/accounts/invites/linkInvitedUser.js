@@ -2,13 +2,13 @@
 import { getParentLinkId, getTeacherLinkId } from '@etudio/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 import { createRefusal } from '../../core/errors.js';
+import { readUser } from '../../core/firestoreRecords.js';
 import {
   buildConsentFields,
   buildParentLinkFields,
   buildTeacherLinkFields,
   buildUserFields,
 } from '../accountRecords.js';
-import { readUser } from '../authUsers.js';
 import { readStudentLinks } from '../familyLinks.js';
 import { getApprovalReference } from './inviteRecords.js';
 

@@ -1,14 +1,14 @@
 import { INVITE_LIFETIME_DAYS } from '@etudio/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { warn } from 'firebase-functions/logger';
+import { readUser } from '../../core/firestoreRecords.js';
 import { consumeRateLimit } from '../../core/rateLimit.js';
 import { createAccessCode } from '../accessCodes.js';
-import { readUser } from '../authUsers.js';
 import { buildInviteEmail } from '../emails/inviteEmail.js';
 import { getInviteReference } from './inviteRecords.js';
 
-const DAY_MS = 86_400_000;
-const TEACHER_LIMIT = { name: 'invitesByTeacher', maxCount: 100, windowMs: DAY_MS };
-const RECIPIENT_LIMIT = { name: 'invitesToRecipient', maxCount: 10, windowMs: DAY_MS };
+const TEACHER_LIMIT = { name: 'invitesByTeacher', maxCount: 100, windowMs: millisecondsInDay };
+const RECIPIENT_LIMIT = { name: 'invitesToRecipient', maxCount: 10, windowMs: millisecondsInDay };
 
 export async function consumeInviteLimits(context, { teacherId, email }) {
   await consumeRateLimit(context, RECIPIENT_LIMIT, `${teacherId}/${email}`);
@@ -24,7 +24,7 @@ export function renewInvite(context, transaction, { id, sendCount: previousSendC
     sendCount,
     delivery: 'sending',
     sentAt: new Date(now),
-    expiresAt: new Date(now + INVITE_LIFETIME_DAYS * DAY_MS),
+    expiresAt: new Date(now + INVITE_LIFETIME_DAYS * millisecondsInDay),
   });
   return createAccessCode(context, transaction, { kind: 'invite', inviteId: id, sendCount });
 }

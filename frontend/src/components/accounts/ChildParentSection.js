@@ -23,7 +23,7 @@ function OtherParentRow({ link: { parentName, studentName }, approval }) {
         subtitle={approval ? t('child.approvedByYou') : t('roles.parent')}
         trailing={
           approval && (
-            <IconAction icon="remove-circle-outline" label={removeLabel} color="danger" onPress={removal.ask} />
+            <IconAction icon="remove-circle-outline" label={removeLabel} color="danger" onPress={removal.openDialog} />
           )
         }
       />

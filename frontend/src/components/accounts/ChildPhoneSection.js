@@ -32,7 +32,7 @@ export default function ChildPhoneSection({ link }) {
           subtitle={t('child.getCodeHint', { name })}
           onPress={() => setIsCodeOpen(true)}
         />
-        <ActionRow icon="log-out-outline" title={t('child.signOut', { name })} onPress={signOut.ask} />
+        <ActionRow icon="log-out-outline" title={t('child.signOut', { name })} onPress={signOut.openDialog} />
       </PanelGroup>
       {isCodeOpen && <ChildCodeSheet studentId={studentId} name={name} onDismiss={() => setIsCodeOpen(false)} />}
       <ConfirmDialog

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useInviteActions from '../../hooks/accounts/useInviteActions';
 import { formatFullDate } from '../../utils/dates';
+import PaidActionError from '../billing/PaidActionError';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
-import ErrorBanner from '../ui/ErrorBanner';
+import ConfirmPrompt from '../ui/ConfirmPrompt';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import PillButton from '../ui/PillButton';
-import PaidActionError from './PaidActionError';
 
 // The confirmation is a step of this sheet, because iOS cannot present one modal while it dismisses another.
 export default function InviteSheet({ invite, status, onDismiss }) {
@@ -20,15 +20,16 @@ export default function InviteSheet({ invite, status, onDismiss }) {
   if (isConfirming) {
     return (
       <BottomSheet visible title={t('invites.revokeTitle')} onDismiss={onDismiss}>
-        <AppText color="secondaryText">{t('invites.revokeMessage', { email: invite.email })}</AppText>
-        <ErrorBanner error={revoke.error} />
-        <PillButton
-          variant="danger"
-          label={t('invites.confirmRevoke')}
+        <ConfirmPrompt
+          destructive
+          message={t('invites.revokeMessage', { email: invite.email })}
+          confirmLabel={t('invites.confirmRevoke')}
+          cancelLabel={t('invites.keep')}
           loading={revoke.isPending}
-          onPress={revoke.run}
+          error={revoke.error}
+          onConfirm={revoke.run}
+          onDismiss={() => setIsConfirming(false)}
         />
-        <PillButton variant="text" label={t('invites.keep')} onPress={() => setIsConfirming(false)} />
       </BottomSheet>
     );
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import useParentInviteForm from '../../hooks/accounts/useParentInviteForm';
 import { getFirstName } from '../../utils/names';
+import PaidActionError from '../billing/PaidActionError';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import PillButton from '../ui/PillButton';
 import EmailField from './EmailField';
-import PaidActionError from './PaidActionError';
 
 export default function ParentInviteSheet({ link, onDismiss }) {
   const { t } = useTranslation('accounts');

@@ -1,5 +1,5 @@
 import { passwordEntrySchema } from '@etudio/domain';
-import useSubmittableForm from '../../hooks/accounts/useSubmittableForm';
+import useSubmittableForm from '../../hooks/useSubmittableForm';
 import { getErrorReason } from '../../utils/errors';
 import ErrorBanner from '../ui/ErrorBanner';
 import PillButton from '../ui/PillButton';

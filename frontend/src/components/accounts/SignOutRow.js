@@ -13,10 +13,10 @@ function getMessageKey(user) {
 export default function SignOutRow() {
   const { t } = useTranslation('accounts');
   const { data: user } = useCurrentUser();
-  const { ask, dialogProps, recordingCount, otherWriteCount } = useSignOut();
+  const { openDialog, dialogProps, recordingCount, otherWriteCount } = useSignOut();
   return (
     <>
-      <ActionRow icon="log-out-outline" title={t('signOut.action')} onPress={ask} />
+      <ActionRow icon="log-out-outline" title={t('signOut.action')} onPress={openDialog} />
       <ConfirmDialog
         title={t('signOut.title')}
         message={t(getMessageKey(user))}

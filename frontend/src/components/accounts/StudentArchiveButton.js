@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import useStudentArchive from '../../hooks/accounts/useStudentArchive';
 import { getFirstName } from '../../utils/names';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import ErrorBanner from '../ui/ErrorBanner';
 import PillButton from '../ui/PillButton';
-import PaidActionError from './PaidActionError';
 
 export default function StudentArchiveButton({ link }) {
   const { t } = useTranslation('accounts');
@@ -11,9 +11,9 @@ export default function StudentArchiveButton({ link }) {
   const name = getFirstName(link.studentName);
   return (
     <>
-      <PaidActionError error={restore.error} />
+      <ErrorBanner error={restore.error} />
       {link.active ? (
-        <PillButton variant="text" icon="archive-outline" label={t('family.archive')} onPress={archive.ask} />
+        <PillButton variant="text" icon="archive-outline" label={t('family.archive')} onPress={archive.openDialog} />
       ) : (
         <PillButton
           variant="outlined"

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import usePlayback from '../../hooks/audio/usePlayback';
 import PlayerBar from './PlayerBar';
 
-/** A player bar for `mediaId`, downloaded when it first plays, or for a local `uri`. `autoPlay` plays from `startSec`. */
-export default function RecordingPlayer({ mediaId, uri, autoPlay = false, startSec, ...barProps }) {
-  const playback = usePlayback({ mediaId, uri });
+/** A player bar for `mediaId`, downloaded when it first plays. `autoPlay` plays from `startSec`. */
+export default function RecordingPlayer({ mediaId, autoPlay = false, startSec, ...barProps }) {
+  const playback = usePlayback({ mediaId });
   const { play } = playback;
 
   useEffect(() => {

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../../styles/themeHooks';
+import { NO_VALUE_TEXT } from '../../utils/text';
 import AppText from '../ui/AppText';
-
-const NO_SCORE_TEXT = '–';
 
 /** A 0-100 `score` (null for none) in a ring that is green when `successful`. `shownScore` lets a caller animate it. */
 export default function ScoreRing({ score, shownScore = score, successful = false, size = 56 }) {
@@ -35,7 +34,7 @@ export default function ScoreRing({ score, shownScore = score, successful = fals
         )}
       </Svg>
       <AppText bold allowFontScaling={false} style={{ fontSize: size / 3, lineHeight: size / 2 }}>
-        {shownScore ?? NO_SCORE_TEXT}
+        {shownScore ?? NO_VALUE_TEXT}
       </AppText>
     </View>
   );

@@ -8,7 +8,7 @@ import Row from '../ui/Row';
 const THUMB_SIZE = 22;
 
 /** A labeled slider. `markerValue` draws an amber tick on the track, such as a goal. */
-export default function SliderField({ label, valueText, value, min, max, step = 1, markerValue, disabled, onChange }) {
+export default function SliderField({ label, valueText, value, min, max, step = 1, markerValue, onChange }) {
   const colors = useColors();
   return (
     <View>
@@ -37,7 +37,6 @@ export default function SliderField({ label, valueText, value, min, max, step = 
           minimumValue={min}
           maximumValue={max}
           step={step}
-          disabled={disabled}
           onValueChange={onChange}
           tapToSeek
           thumbSize={THUMB_SIZE}

@@ -5,14 +5,13 @@ import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
 /** A switch whose whole row is the touch target. */
-export default function SwitchField({ label, hint, value, disabled, onChange }) {
+export default function SwitchField({ label, hint, value, onChange }) {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
@@ -25,7 +24,7 @@ export default function SwitchField({ label, hint, value, disabled, onChange }) 
         )}
       </View>
       <View aria-hidden style={styles.indicator}>
-        <Switch value={value} disabled={disabled} />
+        <Switch value={value} />
       </View>
     </Touchable>
   );

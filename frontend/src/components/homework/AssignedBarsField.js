@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import BarRangeFields from '../practice/BarRangeFields';
+import BarRangeFields from '../forms/BarRangeFields';
 import SegmentedSwitch from '../ui/SegmentedSwitch';
 
 /** Chooses the whole piece (a null `value`) or a range of its bars. */

@@ -1,8 +1,9 @@
+import { formatCalendarDate, getExtendedDueDate, pickGoal } from '@etudio/domain';
 import { useNavigation } from '@react-navigation/native';
 import { parseISO } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getExtendedDueDate, pickGoal, useWithdrawal } from '../../hooks/homework/assignmentActions';
+import { useWithdrawal } from '../../hooks/homework/assignmentActions';
 import { formatLongDate } from '../../utils/dates';
 import BottomSheet from '../ui/BottomSheet';
 import ConfirmPrompt from '../ui/ConfirmPrompt';
@@ -16,7 +17,7 @@ export default function AssignmentMenu({ assignment, onDismiss }) {
   const [isConfirmingWithdrawal, setIsConfirmingWithdrawal] = useState(false);
   const { id: assignmentId, contentId, studentId } = assignment;
   const withdrawal = useWithdrawal(assignmentId, onDismiss);
-  const dueDate = getExtendedDueDate(assignment);
+  const dueDate = getExtendedDueDate(assignment, formatCalendarDate(new Date()));
 
   function openScreen(routeName, params) {
     onDismiss();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/homework/homeworkQueries';
 import useNow from '../../hooks/useNow';
 import { formatClock, formatRelativeDay } from '../../utils/dates';
+import AttemptPlayer from '../audio/AttemptPlayer';
 import ChoiceChip from '../ui/ChoiceChip';
 import Row from '../ui/Row';
-import AttemptPlayer from './AttemptPlayer';
 import CommentBubble from './CommentBubble';
 
 /** Plays the moment of a recording that a comment is pinned to. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AttemptPlayer from '../audio/AttemptPlayer';
 import Panel from '../ui/Panel';
 import AssignmentRow from './AssignmentRow';
-import AttemptPlayer from './AttemptPlayer';
 import CommentBubble from './CommentBubble';
 
 /** An assignment on the parent's home, with its best recording and the teacher's latest comment. */

@@ -1,4 +1,11 @@
-import { isScoredContent, MAX_REQUIRED_ATTEMPTS, MAX_TARGET_SCORE, MAX_TEMPO_PCT, MIN_TEMPO_PCT } from '@etudio/domain';
+import {
+  isScoredContent,
+  MAX_REQUIRED_ATTEMPTS,
+  MAX_TARGET_SCORE,
+  MAX_TEMPO_PCT,
+  MIN_TEMPO_PCT,
+  scaleBpm,
+} from '@etudio/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../utils/text';
@@ -16,7 +23,7 @@ function TempoFields({ form, bpm }) {
   const [startTempo, goalTempo] = useWatch({ control: form.control, name: ['startTempo', 'goalTempo'] });
   const range = { min: MIN_TEMPO_PCT, max: MAX_TEMPO_PCT, step: SLIDER_STEP };
   const describeTempo = (tempoPct) =>
-    joinDetails(`${tempoPct}%`, bpm && t('assign.bpm', { bpm: Math.round((bpm * tempoPct) / 100) }));
+    joinDetails(`${tempoPct}%`, bpm && t('assign.bpm', { bpm: scaleBpm(bpm, tempoPct) }));
 
   function setTempos(newStartTempo, newGoalTempo) {
     form.setValue('startTempo', newStartTempo, { shouldDirty: true });

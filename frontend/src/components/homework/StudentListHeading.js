@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import TextField from '../forms/TextField';
+import NameSearchField from '../forms/NameSearchField';
 import ChoiceChip from '../ui/ChoiceChip';
 import IconAction from '../ui/IconAction';
 import Row from '../ui/Row';
@@ -24,15 +24,7 @@ export default function StudentListHeading({ studentFilter: { filter, setFilter,
     <>
       <SectionHeading title={t('studio.students')} action={searchButton} />
       {isSearching && (
-        <TextField
-          autoFocus
-          icon="search"
-          aria-label={t('studio.search')}
-          placeholder={t('studio.search')}
-          autoCorrect={false}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <NameSearchField autoFocus label={t('studio.search')} value={searchText} onChange={setSearchText} />
       )}
       {filter !== 'active' && (
         <Row>

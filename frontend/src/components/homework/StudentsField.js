@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import useStudentFilter from '../../hooks/homework/useStudentFilter';
 import { getFirstName } from '../../utils/names';
 import FieldFrame from '../forms/FieldFrame';
-import TextField from '../forms/TextField';
+import NameSearchField from '../forms/NameSearchField';
 import BottomSheet from '../ui/BottomSheet';
 import ChoiceChip from '../ui/ChoiceChip';
 import InitialsAvatar from '../ui/InitialsAvatar';
@@ -43,13 +43,7 @@ function StudentSheet({ links, selectedIds, onToggle, onDismiss }) {
           />
         )}
         ListHeaderComponent={
-          <TextField
-            icon="search"
-            aria-label={t('studio.search')}
-            placeholder={t('studio.search')}
-            value={searchText ?? ''}
-            onChange={setSearchText}
-          />
+          <NameSearchField label={t('studio.search')} value={searchText ?? ''} onChange={setSearchText} />
         }
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CARD_RADIUS } from '../../styles/theme';
 import { useStyles } from '../../styles/themeHooks';
+import { NO_VALUE_TEXT } from '../../utils/text';
 import AppText from '../ui/AppText';
 import Row from '../ui/Row';
 import Touchable from '../ui/Touchable';
-
-const UNKNOWN_VALUE = '–';
 
 /** The three figures of the teacher's home. Each opens what it counts. */
 export default function StudioCounts({ studio, onReviewPress, onFilterChange }) {
@@ -29,7 +28,7 @@ export default function StudioCounts({ studio, onReviewPress, onFilterChange }) 
       {counts.map(({ label, value, onPress }) => (
         <Touchable key={label} onPress={onPress} style={styles.tile}>
           <AppText size="title" bold color="onBrand" maxFontSizeMultiplier={1.25}>
-            {studio.isLoaded ? value : UNKNOWN_VALUE}
+            {studio.isLoaded ? value : NO_VALUE_TEXT}
           </AppText>
           <AppText size="small" color="onBrand" maxFontSizeMultiplier={1.25}>
             {label}

@@ -31,7 +31,7 @@ export function describePassage(passage) {
 }
 
 /** "2 of 3 attempts", or "5 attempts" once there are enough. */
-export function describeAttemptCount({ attemptCount, minAttempts }) {
+function describeAttemptCount({ attemptCount, minAttempts }) {
   if (attemptCount >= minAttempts) return t('summary.attempts', { count: attemptCount });
   return t('summary.attemptsOf', { attemptCount, count: minAttempts });
 }

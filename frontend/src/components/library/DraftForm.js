@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useConfirmedAction from '../../hooks/accounts/useConfirmedAction';
 import useDraftForm from '../../hooks/library/useDraftForm';
+import useConfirmedAction from '../../hooks/useConfirmedAction';
 import RecordingPlayer from '../audio/RecordingPlayer';
 import DiscardGuard from '../forms/DiscardGuard';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -33,7 +33,7 @@ export default function DraftForm({ draft, onDelete, ...layoutProps }) {
           subtitle={t('record.kept')}
         />
         <RecordingPlayer mediaId={draft.referenceMediaId} durationSec={draft.durationSec} label={t('record.player')} />
-        <PillButton variant="outlined" icon="refresh" label={t('record.again')} onPress={deletion.ask} />
+        <PillButton variant="outlined" icon="refresh" label={t('record.again')} onPress={deletion.openDialog} />
       </Panel>
       <ContentDetailsFields form={form} />
       <ConfirmDialog

@@ -13,7 +13,7 @@ import StateMessage from '../ui/StateMessage';
 
 function LessonShareRow({ share }) {
   const { t } = useTranslation('library');
-  const { ask, dialogProps } = useShareRemoval(share);
+  const { openDialog, dialogProps } = useShareRemoval(share);
   const name = share.toTeacherName;
   return (
     <>
@@ -21,7 +21,9 @@ function LessonShareRow({ share }) {
         leading={<InitialsAvatar name={name} />}
         title={name}
         subtitle={t('share.since', { date: formatFullDate(share.sharedAt) })}
-        trailing={<IconAction icon="close" color="secondaryText" label={t('share.stopWith', { name })} onPress={ask} />}
+        trailing={
+          <IconAction icon="close" color="secondaryText" label={t('share.stopWith', { name })} onPress={openDialog} />
+        }
       />
       <ConfirmDialog
         destructive

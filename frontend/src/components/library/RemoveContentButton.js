@@ -6,11 +6,11 @@ import PillButton from '../ui/PillButton';
 /** Takes `content` out of the teacher's library after a question. Other props go to the PillButton. */
 export default function RemoveContentButton({ content, ...buttonProps }) {
   const { t } = useTranslation('library');
-  const { ask, dialogProps, isOwner } = useContentRemoval(content);
+  const { openDialog, dialogProps, isOwner } = useContentRemoval(content);
   const keyPrefix = isOwner ? 'removal.own' : 'removal.shared';
   return (
     <>
-      <PillButton variant="danger" label={t(`${keyPrefix}.action`)} onPress={ask} {...buttonProps} />
+      <PillButton variant="danger" label={t(`${keyPrefix}.action`)} onPress={openDialog} {...buttonProps} />
       <ConfirmDialog
         destructive
         title={t(`${keyPrefix}.title`)}

@@ -1,8 +1,9 @@
+import { compareByStudentName } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useStudentFilter from '../../hooks/homework/useStudentFilter';
 import { SCREEN_CONTENT } from '../../styles/theme';
-import NameSearchField, { MIN_SEARCHABLE_COUNT } from '../messages/NameSearchField';
+import NameSearchField, { MIN_SEARCHABLE_COUNT } from '../forms/NameSearchField';
 import InitialsAvatar from '../ui/InitialsAvatar';
 import NoticeBanner from '../ui/NoticeBanner';
 import OptionRow from '../ui/OptionRow';
@@ -13,7 +14,7 @@ import StateMessage from '../ui/StateMessage';
 /** Chooses the id of one student from a teacher's `links`. */
 export default function LessonStudentPicker({ links, value, onChange }) {
   const { t } = useTranslation('live');
-  const sortedLinks = [...links].sort((first, second) => first.studentName.localeCompare(second.studentName));
+  const sortedLinks = [...links].sort(compareByStudentName);
   const { students, searchText, setSearchText } = useStudentFilter(sortedLinks);
   return (
     <FlatList

@@ -3,11 +3,10 @@ import useLessonHistory from '../../hooks/live/useLessonHistory';
 import useNow from '../../hooks/useNow';
 import { formatRelativeDay, formatTimeOfDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import ErrorBanner from '../ui/ErrorBanner';
+import LoadMoreButton from '../lists/LoadMoreButton';
 import IconTile from '../ui/IconTile';
 import ListRow from '../ui/ListRow';
 import PanelGroup from '../ui/PanelGroup';
-import PillButton from '../ui/PillButton';
 import SectionHeading from '../ui/SectionHeading';
 import formatLessonLength from './formatLessonLength';
 
@@ -33,7 +32,8 @@ function PastLessonRow({ lesson, now }) {
 export default function PastLessonList({ studentId }) {
   const { t } = useTranslation('live');
   const now = useNow();
-  const { data: lessons = [], hasMore, loadMore, isLoadingMore, loadMoreError } = useLessonHistory(studentId);
+  const history = useLessonHistory(studentId);
+  const lessons = history.data ?? [];
   if (lessons.length === 0) return null;
   return (
     <>
@@ -43,8 +43,7 @@ export default function PastLessonList({ studentId }) {
           <PastLessonRow key={lesson.id} lesson={lesson} now={now} />
         ))}
       </PanelGroup>
-      <ErrorBanner error={loadMoreError} />
-      {hasMore && <PillButton variant="text" label={t('history.more')} loading={isLoadingMore} onPress={loadMore} />}
+      <LoadMoreButton query={history} label={t('history.more')} />
     </>
   );
 }

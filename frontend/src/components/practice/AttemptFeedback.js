@@ -15,7 +15,7 @@ import SegmentedSwitch from '../ui/SegmentedSwitch';
 import { formatFinding } from './practiceText';
 
 // A longer piece scrolls within the card, so that the player stays beside the music.
-const MAX_NOTATION_SHARE_OF_WINDOW = 0.5;
+const MAX_NOTATION_HEIGHT_RATIO = 0.5;
 
 function MarkCaption({ mark, notation, alignment }) {
   const { t } = useTranslation('practice');
@@ -32,7 +32,7 @@ function MarkedNotation({ notation, attempt, comparison }) {
       <ScrollView
         nestedScrollEnabled
         persistentScrollbar
-        style={{ maxHeight: height * MAX_NOTATION_SHARE_OF_WINDOW }}
+        style={{ maxHeight: height * MAX_NOTATION_HEIGHT_RATIO }}
         {...scrollProps}
       >
         <NotationView

@@ -1,13 +1,13 @@
 import { extendBarRange, hasNotesInPassage, normalizeBarRange } from '@etudio/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import BarRangeFields from '../forms/BarRangeFields';
 import NotationView from '../notation/NotationView';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import NoticeBanner from '../ui/NoticeBanner';
 import PillButton from '../ui/PillButton';
 import Row from '../ui/Row';
-import BarRangeFields from './BarRangeFields';
 import TimeRangeFields from './TimeRangeFields';
 
 const WHOLE_PIECE = { barRange: null, timeRange: null };

@@ -60,9 +60,9 @@ export default function PracticeControls({ piece, practice }) {
           label={t('controls.lastTry')}
           stopLabel={t('controls.stopListening')}
           isLoading={listening.isLoading}
-          isPlaying={listening.isLastTryPlaying}
-          disabled={recorder.isActive || !listening.hasLastTry}
-          onPress={listening.toggleLastTry}
+          isPlaying={listening.isLastAttemptPlaying}
+          disabled={recorder.isActive || !listening.hasLastAttempt}
+          onPress={listening.toggleLastAttempt}
         />
       </Row>
     </>

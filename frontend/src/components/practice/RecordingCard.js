@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../utils/text';
-import RecordingPlayer from '../audio/RecordingPlayer';
+import AttemptPlayer from '../audio/AttemptPlayer';
 import ContentIcon from '../library/ContentIcon';
 import ListRow from '../ui/ListRow';
 import Panel from '../ui/Panel';
@@ -16,12 +16,7 @@ export default function RecordingCard({ attempt, content }) {
         title={content.title}
         subtitle={joinDetails(formatPassage(t, attempt), t('result.playedAt', { tempoPct: attempt.tempoPct }))}
       />
-      <RecordingPlayer
-        mediaId={attempt.audioMediaId}
-        waveform={attempt.waveform}
-        durationSec={attempt.durationSec}
-        label={t('feedback.attemptAudio')}
-      />
+      <AttemptPlayer attempt={attempt} label={t('feedback.attemptAudio')} />
     </Panel>
   );
 }

@@ -2,14 +2,12 @@ import { isScoredContent } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, NO_VALUE_TEXT } from '../../utils/text';
 import { AssignmentStatusPill } from '../homework/AssignmentRow';
 import { describePassage } from '../homework/assignmentText';
 import AppText from '../ui/AppText';
 import Panel from '../ui/Panel';
 import Row from '../ui/Row';
-
-const NO_VALUE_TEXT = '–';
 
 function Figure({ label, value }) {
   return (

@@ -12,11 +12,22 @@ import UnsentWritesBanner from './UnsentWritesBanner';
 
 /**
  * The frame of each role's home: the teal greeting with its `summary`, `shortcuts`, then `children` above a
- * virtualized list of `items`. `intro` goes above the shortcuts, `placeholder` shows while `items` is empty, and
- * `outro` follows the list.
+ * virtualized list of `items`. `topSection` goes above the shortcuts, `placeholder` shows while `items` is empty, and
+ * `listFooter` follows the list.
  */
 export default function HomeLayout(props) {
-  const { summary, intro, shortcuts, children, items, renderItem, itemGap = 12, placeholder, outro, footer } = props;
+  const {
+    summary,
+    topSection,
+    shortcuts,
+    children,
+    items,
+    renderItem,
+    itemGap = 12,
+    placeholder,
+    listFooter,
+    footer,
+  } = props;
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
@@ -26,7 +37,7 @@ export default function HomeLayout(props) {
       <View style={[styles.column, styles.sections]}>
         <OfflineBanner />
         <UnsentWritesBanner />
-        {intro}
+        {topSection}
         <ShortcutRow shortcuts={shortcuts} />
         {children}
       </View>
@@ -42,7 +53,7 @@ export default function HomeLayout(props) {
         renderItem={(row) => <View style={[styles.column, { paddingBottom: itemGap }]}>{renderItem(row)}</View>}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<View style={[styles.column, styles.placeholder]}>{placeholder}</View>}
-        ListFooterComponent={<View style={[styles.column, styles.sections]}>{outro}</View>}
+        ListFooterComponent={<View style={[styles.column, styles.sections]}>{listFooter}</View>}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
       />

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { SCREEN_CONTENT } from '../../styles/theme';
 import { useStyles } from '../../styles/themeHooks';
 import ActionFooter from './ActionFooter';
 import FormScrollView from './FormScrollView';

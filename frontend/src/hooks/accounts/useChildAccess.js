@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { declineParentInvite, queryParentsOfStudent, signOutChild } from '../../api/familyService';
 import { getFirstName } from '../../utils/names';
+import useConfirmedAction from '../useConfirmedAction';
 import useLiveQuery from '../useLiveQuery';
 import useSession from '../useSession';
 import useToast from '../useToast';
-import useConfirmedAction from './useConfirmedAction';
 import useProfileRemoval from './useProfileRemoval';
 
 export function useParentLinks(studentId) {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { previewCode } from '../../api/inviteService';
 import useSession from '../useSession';
-import useSubmittableForm from './useSubmittableForm';
+import useSubmittableForm from '../useSubmittableForm';
 
 /** The form that turns a code into its `preview`. `linkedCode`, from a deep link, is submitted at once. */
 export default function useCodeForm(linkedCode) {

@@ -6,9 +6,9 @@ import { acceptInviteWithNewAccount, acceptInviteWithOwnAccount } from '../../ap
 import { getDeviceTimeZone } from '../../utils/timeZone';
 import useAsyncAction from '../useAsyncAction';
 import useSession from '../useSession';
+import useSubmittableForm from '../useSubmittableForm';
 import useToast from '../useToast';
 import useSignIn from './useSignIn';
-import useSubmittableForm from './useSubmittableForm';
 
 export function useNewAccountForm({ code, role, studentName }) {
   const { client } = useSession();

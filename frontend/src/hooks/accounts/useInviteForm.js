@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { createInvite } from '../../api/inviteService';
 import useNow from '../useNow';
+import useRequestId from '../useRequestId';
 import useSession from '../useSession';
+import useSubmittableForm from '../useSubmittableForm';
 import useOpenInvites from './useOpenInvites';
-import useRequestId from './useRequestId';
-import useSubmittableForm from './useSubmittableForm';
 
 const EMPTY_VALUES = { studentName: '', birthDate: null, instrument: null, email: '', parentEmail: '' };
 

@@ -1,6 +1,6 @@
 import { nameEntrySchema } from '@etudio/domain';
 import useSession from '../useSession';
-import useSubmittableForm from './useSubmittableForm';
+import useSubmittableForm from '../useSubmittableForm';
 
 export default function useNameForm(currentName, onDone) {
   const { writeQueue } = useSession();

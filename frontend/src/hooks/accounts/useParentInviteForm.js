@@ -1,10 +1,10 @@
 import { emailEntrySchema } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
 import { requestParentInvite } from '../../api/familyService';
+import useRequestId from '../useRequestId';
 import useSession from '../useSession';
+import useSubmittableForm from '../useSubmittableForm';
 import useToast from '../useToast';
-import useRequestId from './useRequestId';
-import useSubmittableForm from './useSubmittableForm';
 
 export default function useParentInviteForm(studentId, onDone) {
   const { t } = useTranslation('accounts');

@@ -2,7 +2,7 @@ import { emailEntrySchema } from '@etudio/domain';
 import { useState } from 'react';
 import { requestPasswordReset } from '../../api/accountService';
 import useSession from '../useSession';
-import useSubmittableForm from './useSubmittableForm';
+import useSubmittableForm from '../useSubmittableForm';
 
 export default function usePasswordResetForm(initialEmail = '') {
   const { client } = useSession();

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectQueueEntries } from '../../store/queue/queueSlice';
+import useConfirmedAction from '../useConfirmedAction';
 import useSession from '../useSession';
-import useConfirmedAction from './useConfirmedAction';
 import useOtherProfiles from './useOtherProfiles';
 import useProfileRemoval from './useProfileRemoval';
 

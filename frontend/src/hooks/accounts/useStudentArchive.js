@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { archiveStudent, restoreStudent } from '../../api/familyService';
 import { getFirstName } from '../../utils/names';
 import useAsyncAction from '../useAsyncAction';
+import useConfirmedAction from '../useConfirmedAction';
 import useSession from '../useSession';
 import useToast from '../useToast';
-import useConfirmedAction from './useConfirmedAction';
 
 export default function useStudentArchive({ studentId, studentName }) {
   const { t } = useTranslation('accounts');

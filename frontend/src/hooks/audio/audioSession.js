@@ -1,7 +1,7 @@
 // The phone has one audio session, which one player or recorder holds at a time.
 import { setAudioModeAsync } from 'expo-audio';
+import createObservableState from '../../utils/createObservableState';
 import { createAppError } from '../../utils/errors';
-import createObservableState from './createObservableState';
 
 // setAudioModeAsync resets every field that it is not given.
 export const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true, interruptionMode: 'doNotMix' };

@@ -1,7 +1,7 @@
 import { createAudioPlayer } from 'expo-audio';
+import createObservableState from '../../utils/createObservableState';
 import { createAppError } from '../../utils/errors';
 import { acquireAudioSession, PLAYBACK_MODE, releaseAudioSession } from './audioSession';
-import createObservableState from './createObservableState';
 
 // Without keepAudioSessionActive, a player that stops deactivates the iOS session under the recorder.
 export const PLAYER_OPTIONS = { keepAudioSessionActive: true, updateInterval: 100 };
@@ -56,26 +56,36 @@ export default function createPlayback(getUri) {
   }
 
   function handleEnd(run) {
-    if (run.isLooping) return playFrom(run, run.startSec);
-    pause();
-    return state.update({ positionSec: run.endSec ? run.startSec : 0 });
+    if (run.isLooping) {
+      playFrom(run, run.startSec);
+    } else {
+      pause();
+      state.update({ positionSec: run.endSec ? run.startSec : 0 });
+    }
   }
 
   function handleProgress(run, status) {
     // The system pauses a player for a phone call, and on iOS for unplugged headphones.
-    if (run.phase === 'playing' && !status.playing && !status.isBuffering && run.player.paused) return pause();
+    if (run.phase === 'playing' && !status.playing && !status.isBuffering && run.player.paused) {
+      pause();
+      return;
+    }
     if (status.playing) run.phase = 'playing';
     // Status updates are too far apart to end a range on the beat.
     clearTimeout(run.endTimer);
     if (run.endSec) run.endTimer = setTimeout(() => handleEnd(run), (1000 * (run.endSec - status.currentTime)) / rate);
-    return state.update({ positionSec: status.currentTime });
+    state.update({ positionSec: status.currentTime });
   }
 
   function handleStatus(run, status) {
-    if (status.error) return failRun(run, createAppError('playback-failed', status.error));
-    if (run.phase === 'loading') return status.isLoaded && playFrom(run, run.startSec);
-    if (run.phase === 'seeking') return undefined;
-    return status.didJustFinish ? handleEnd(run) : handleProgress(run, status);
+    if (status.error) {
+      failRun(run, createAppError('playback-failed', status.error));
+    } else if (run.phase === 'loading') {
+      if (status.isLoaded) playFrom(run, run.startSec);
+    } else if (run.phase !== 'seeking') {
+      if (status.didJustFinish) handleEnd(run);
+      else handleProgress(run, status);
+    }
   }
 
   /** Plays from `startSec` to `endSec` or the end of the file. It never rejects: a failure is the state's `error`. */

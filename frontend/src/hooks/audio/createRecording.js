@@ -1,8 +1,8 @@
 import { BYTES_PER_MEGABYTE, MAX_RECORDING_SEC } from '@etudio/domain';
 import { Platform } from 'react-native';
+import createObservableState from '../../utils/createObservableState';
 import { createAppError } from '../../utils/errors';
 import { acquireAudioSession, RECORDING_MODE, releaseAudioSession } from './audioSession';
-import createObservableState from './createObservableState';
 import { RECORDING_OPTIONS } from './recordingOptions';
 
 const POLL_INTERVAL_MS = 100;

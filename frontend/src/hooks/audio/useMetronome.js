@@ -3,10 +3,10 @@ import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { useEffect, useSyncExternalStore } from 'react';
 import beatSound from '../../../assets/sounds/beat.wav';
 import downbeatSound from '../../../assets/sounds/downbeat.wav';
+import useIsScreenVisible from '../useIsScreenVisible';
+import useWakeLock from '../useWakeLock';
 import { audioSuspension, PLAYBACK_MODE } from './audioSession';
 import { PLAYER_OPTIONS, seekExactly } from './createPlayback';
-import useIsScreenVisible from './useIsScreenVisible';
-import useWakeLock from './useWakeLock';
 
 /** Returns a player that rewinds after each click, so that the next one does not wait for a seek. */
 function useClickPlayer(sound) {

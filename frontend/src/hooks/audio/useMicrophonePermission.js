@@ -1,7 +1,7 @@
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import createObservableState from './createObservableState';
+import createObservableState from '../../utils/createObservableState';
 
 const permission = createObservableState({ status: 'undetermined', granted: false, canAskAgain: true });
 

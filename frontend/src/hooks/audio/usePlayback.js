@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { selectIsOnline } from '../../store/connectionSlice';
 import { createAppError } from '../../utils/errors';
+import useIsScreenVisible from '../useIsScreenVisible';
 import useSession from '../useSession';
+import useWakeLock from '../useWakeLock';
 import createPlayback from './createPlayback';
-import useIsScreenVisible from './useIsScreenVisible';
-import useWakeLock from './useWakeLock';
 
 async function getAudioUri({ mediaCache, store }, mediaId) {
   try {
@@ -15,13 +15,13 @@ async function getAudioUri({ mediaCache, store }, mediaId) {
 }
 
 /**
- * Plays `mediaId`, downloaded at the first `play`, or a local `uri`, at `rate` with its pitch kept. It stops when
- * another sound starts or the screen is hidden.
+ * Plays `mediaId`, downloaded at the first `play`, at `rate` with its pitch kept. It stops when another sound starts
+ * or the screen is hidden.
  */
-export default function usePlayback({ mediaId, uri, rate = 1 }) {
+export default function usePlayback({ mediaId, rate = 1 }) {
   const session = useSession();
   const isVisible = useIsScreenVisible();
-  const playback = useMemo(() => createPlayback(() => uri ?? getAudioUri(session, mediaId)), [mediaId, session, uri]);
+  const playback = useMemo(() => createPlayback(() => getAudioUri(session, mediaId)), [mediaId, session]);
   const { phase, positionSec, error } = useSyncExternalStore(playback.subscribe, playback.getState);
   const isActive = phase !== 'idle';
 

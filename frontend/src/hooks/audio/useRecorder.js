@@ -5,11 +5,11 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import useAdapters from '../useAdapters';
+import useIsScreenVisible from '../useIsScreenVisible';
 import useToast from '../useToast';
+import useWakeLock from '../useWakeLock';
 import createRecording from './createRecording';
 import { RECORDING_OPTIONS } from './recordingOptions';
-import useIsScreenVisible from './useIsScreenVisible';
-import useWakeLock from './useWakeLock';
 
 const MIN_DURATION_SEC = 0.3;
 

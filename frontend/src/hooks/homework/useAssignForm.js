@@ -1,19 +1,22 @@
-import { addCalendarDays, formatCalendarDate, newAssignmentsSchema } from '@etudio/domain';
+import {
+  addCalendarDays,
+  DEFAULT_DAYS_UNTIL_DUE,
+  DEFAULT_GOAL,
+  formatCalendarDate,
+  newAssignmentsSchema,
+} from '@etudio/domain';
 import { useEffect } from 'react';
 import { createAssignments } from '../../api/assignmentService';
-import useRequestId from '../accounts/useRequestId';
 import useAsyncAction from '../useAsyncAction';
 import usePreference from '../usePreference';
+import useRequestId from '../useRequestId';
 import useSchemaForm from '../useSchemaForm';
 import useSession from '../useSession';
-
-const DEFAULT_SETTINGS = { targetScore: 80, minAttempts: 3, startTempo: 70, goalTempo: 100 };
-const DEFAULT_DAYS_UNTIL_DUE = 7;
 
 /** The New assignment form. It starts from `goal` when one is given, and otherwise from the teacher's last settings. */
 export default function useAssignForm({ contentId = '', studentIds = [], goal }, onAssigned) {
   const { client } = useSession();
-  const [lastSettings, setLastSettings] = usePreference('lastAssignmentSettings', DEFAULT_SETTINGS);
+  const [lastSettings, setLastSettings] = usePreference('lastAssignmentSettings', DEFAULT_GOAL);
   const getRequestId = useRequestId();
   const dueDate = addCalendarDays(formatCalendarDate(new Date()), DEFAULT_DAYS_UNTIL_DUE);
   const form = useSchemaForm(newAssignmentsSchema, {

@@ -1,8 +1,8 @@
 import { contentEditFormSchema } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
-import useSubmittableForm from '../accounts/useSubmittableForm';
 import useCloseForm from '../useCloseForm';
 import useSession from '../useSession';
+import useSubmittableForm from '../useSubmittableForm';
 
 export default function useContentEditForm({ id: contentId, title, instrument, level, bpm }) {
   const { t } = useTranslation('library');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { deleteContent, unshareContent } from '../../api/contentService';
-import useConfirmedAction from '../accounts/useConfirmedAction';
+import useConfirmedAction from '../useConfirmedAction';
 import useSession from '../useSession';
 import useToast from '../useToast';
 

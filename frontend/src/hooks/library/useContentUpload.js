@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { createContent } from '../../api/contentService';
 import { getErrorReason, isRefusal } from '../../utils/errors';
 import { createId } from '../../utils/ids';
-import useWakeLock from '../audio/useWakeLock';
 import useSession from '../useSession';
+import useWakeLock from '../useWakeLock';
 import useNewContentForm from './useNewContentForm';
 import useOpenSavedContent from './useOpenSavedContent';
 

@@ -1,5 +1,5 @@
-import useSubmittableForm from '../accounts/useSubmittableForm';
 import usePreference from '../usePreference';
+import useSubmittableForm from '../useSubmittableForm';
 
 /** Like useSubmittableForm, for new content: it adds a title, a level and the instrument that was last saved. */
 export default function useNewContentForm(schema, defaultValues, saveContent) {

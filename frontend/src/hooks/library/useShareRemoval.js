@@ -1,5 +1,5 @@
 import { unshareContent } from '../../api/contentService';
-import useConfirmedAction from '../accounts/useConfirmedAction';
+import useConfirmedAction from '../useConfirmedAction';
 import useSession from '../useSession';
 
 /** Returns the confirmed action that ends a lesson share. */

@@ -1,10 +1,10 @@
-import { teacherSearchSchema } from '@etudio/domain';
+import { emailEntrySchema } from '@etudio/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findTeacher, shareContent } from '../../api/contentService';
-import useSubmittableForm from '../accounts/useSubmittableForm';
 import useAsyncAction from '../useAsyncAction';
 import useSession from '../useSession';
+import useSubmittableForm from '../useSubmittableForm';
 import useToast from '../useToast';
 
 /** Returns the `search` form, the `colleague` whom the typed email found, and the `share` action for that colleague. */
@@ -14,10 +14,10 @@ export default function useTeacherSearch(contentId) {
   const showToast = useToast();
   const [result, setResult] = useState(null);
 
-  const search = useSubmittableForm(teacherSearchSchema, { email: '' }, async ({ email }) => {
+  const search = useSubmittableForm(emailEntrySchema, { email: '' }, async ({ email }) => {
     setResult({ ...(await findTeacher(client, email)), email });
   });
-  const typedEmail = teacherSearchSchema.safeParse(search.form.watch()).data?.email;
+  const typedEmail = emailEntrySchema.safeParse(search.form.watch()).data?.email;
   const colleague = result?.email === typedEmail ? result : null;
 
   const share = useAsyncAction(async () => {

@@ -2,8 +2,8 @@ import { HEARTBEAT_INTERVAL_MS, RECONNECT_TIMEOUT_MS } from '@etudio/domain';
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { createSignalingChannel, sendLiveHeartbeat } from '../../api/liveSessionService';
-import useWakeLock from '../audio/useWakeLock';
 import useSession from '../useSession';
+import useWakeLock from '../useWakeLock';
 
 // The server closes a silent session first. This later timeout is for a phone that cannot reach the server.
 const UNCONNECTED_TIMEOUT_MS = RECONNECT_TIMEOUT_MS + 2 * HEARTBEAT_INTERVAL_MS;

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { watchQuery } from '../../api/documentService';
 import { queryRingingSessions } from '../../api/liveSessionService';
-import useMemberFilter from '../messages/useMemberFilter';
+import useMemberFilter from '../useMemberFilter';
 import useSession from '../useSession';
 
 /** Calls `onRing` once for each session that rings for the student, or for a child of the parent. */

@@ -1,10 +1,10 @@
-import { getThreadId, listThreadMembers, normalizeForSearch } from '@etudio/domain';
+import { compareByStudentName, getThreadId, listThreadMembers, normalizeForSearch } from '@etudio/domain';
 
 function compareSummaries(first, second) {
   return (
     (second.lastMessage?.sentAt ?? 0) - (first.lastMessage?.sentAt ?? 0) ||
     Number(second.link.active) - Number(first.link.active) ||
-    first.link.studentName.localeCompare(second.link.studentName)
+    compareByStudentName(first.link, second.link)
   );
 }
 

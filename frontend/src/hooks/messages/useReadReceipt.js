@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { markMessagesRead } from '../../api/messageService';
 import { selectIsOnline } from '../../store/connectionSlice';
-import useIsScreenVisible from '../audio/useIsScreenVisible';
 import useLiveLesson from '../live/useLiveLesson';
+import useIsScreenVisible from '../useIsScreenVisible';
 import useSession from '../useSession';
 import useThreads from './useThreads';
 

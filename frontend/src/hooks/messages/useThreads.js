@@ -1,6 +1,6 @@
 import { queryThreadLinks, queryThreads } from '../../api/messageService';
 import useLiveQuery from '../useLiveQuery';
-import useMemberFilter from './useMemberFilter';
+import useMemberFilter from '../useMemberFilter';
 
 const NO_RECORDS = [];
 

@@ -5,31 +5,32 @@ import usePieceAttempts from './usePieceAttempts';
 
 /**
  * The Practice screen's two playbacks: the reference at `tempoPct`, looped within `timeRange` when there is one, and the
- * last try. `referenceTimeSec` is where either one is in the music, or null.
+ * last attempt. `referenceTimeSec` is where either one is in the music, or null.
  */
 export default function useListening(piece, { tempoPct, timeRange }) {
   const [lastAttempt = piece.assignment?.latestAttempt] = usePieceAttempts(piece);
   const alignment = useMemo(() => lastAttempt && alignAttemptTimes(lastAttempt), [lastAttempt]);
   const reference = usePlayback({ mediaId: piece.content.referenceMediaId, rate: tempoPct / 100 });
-  const lastTry = usePlayback({ mediaId: lastAttempt?.audioMediaId });
+  const attemptPlayback = usePlayback({ mediaId: lastAttempt?.audioMediaId });
   const { startSec = 0, endSec } = timeRange ?? {};
 
   useEffect(() => reference.pause, [reference.pause, startSec, endSec]);
 
   function getReferenceTime() {
     if (reference.isActive) return reference.positionSec;
-    return lastTry.isActive && alignment ? alignment.toReferenceTime(lastTry.positionSec) : null;
+    return attemptPlayback.isActive && alignment ? alignment.toReferenceTime(attemptPlayback.positionSec) : null;
   }
 
   return {
     isReferencePlaying: reference.isActive,
-    isLastTryPlaying: lastTry.isActive,
-    isLoading: reference.isLoading || lastTry.isLoading,
-    hasLastTry: Boolean(lastAttempt),
+    isLastAttemptPlaying: attemptPlayback.isActive,
+    isLoading: reference.isLoading || attemptPlayback.isLoading,
+    hasLastAttempt: Boolean(lastAttempt),
     referenceTimeSec: getReferenceTime(),
-    error: reference.error ?? lastTry.error,
+    error: reference.error ?? attemptPlayback.error,
     toggleReference: () =>
       reference.isActive ? reference.pause() : reference.play({ startSec, endSec, isLooping: Boolean(timeRange) }),
-    toggleLastTry: () => (lastTry.isActive ? lastTry.pause() : lastTry.play({ startSec: 0 })),
+    toggleLastAttempt: () =>
+      attemptPlayback.isActive ? attemptPlayback.pause() : attemptPlayback.play({ startSec: 0 }),
   };
 }

@@ -23,7 +23,7 @@ export default function usePracticeSession(piece) {
 
   function getClickDuration() {
     if (isRecording) return settings.hasMetronome ? Infinity : countInSec;
-    const isIdle = !recorder.isActive && !listening.isReferencePlaying && !listening.isLastTryPlaying;
+    const isIdle = !recorder.isActive && !listening.isReferencePlaying && !listening.isLastAttemptPlaying;
     return settings.hasMetronome && isIdle ? Infinity : 0;
   }
   useMetronome({ ...countIn, durationSec: getClickDuration(), isRecording });

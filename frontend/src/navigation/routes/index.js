@@ -1,3 +1,4 @@
+import { ROLES } from '@etudio/domain';
 import ParentHomeScreen from '../../screens/parent/ParentHomeScreen';
 import SignInScreen from '../../screens/public/SignInScreen';
 import UnsentWritesScreen from '../../screens/shared/UnsentWritesScreen';
@@ -18,7 +19,7 @@ const ROUTES = [
   { name: 'Home', component: TeacherHomeScreen, roles: ['teacher'] },
   { name: 'Home', component: StudentHomeScreen, roles: ['student'] },
   { name: 'Home', component: ParentHomeScreen, roles: ['parent'] },
-  { name: 'UnsentWrites', component: UnsentWritesScreen, roles: ['teacher', 'student', 'parent'] },
+  { name: 'UnsentWrites', component: UnsentWritesScreen, roles: ROLES },
   ...accountRoutes,
   ...billingRoutes,
   ...communicationRoutes,

@@ -3,7 +3,7 @@ import ChildParentSection from '../../components/accounts/ChildParentSection';
 import ChildPhoneSection from '../../components/accounts/ChildPhoneSection';
 import DeletionRow from '../../components/accounts/DeletionRow';
 import PanelGroup from '../../components/ui/PanelGroup';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import useAccountDeletion from '../../hooks/accounts/useAccountDeletion';
 import useChildLink from '../../hooks/accounts/useChildLink';
@@ -39,8 +39,8 @@ function ChildSettings({ link }) {
 export default function ChildSettingsScreen({ route }) {
   const { t } = useTranslation('accounts');
   return (
-    <RecordScreen title={t('account.children')} query={useChildLink(route.params.studentId)}>
+    <QueryScreen title={t('account.children')} query={useChildLink(route.params.studentId)}>
       {(link) => <ChildSettings link={link} />}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

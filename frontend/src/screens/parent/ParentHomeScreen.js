@@ -79,7 +79,7 @@ export default function ParentHomeScreen({ navigation }) {
   return (
     <HomeLayout
       summary={<ChildSwitcher childLinks={childLinks} studentId={studentId} onChange={setSelectedId} />}
-      intro={<ChildOverview studentId={studentId} name={name} />}
+      topSection={<ChildOverview studentId={studentId} name={name} />}
       shortcuts={shortcuts}
       items={assignments}
       renderItem={({ item }) => <FamilyAssignmentCard assignment={item} />}
@@ -94,7 +94,7 @@ export default function ParentHomeScreen({ navigation }) {
           )}
         </QueryView>
       }
-      outro={<NotificationPrompt />}
+      listFooter={<NotificationPrompt />}
     >
       {assignments.length > 0 && <SectionHeading title={t('home.homework')} />}
     </HomeLayout>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import EmailField from '../../components/accounts/EmailField';
 import FormIntro from '../../components/accounts/FormIntro';
-import SubmitScreenLayout from '../../components/accounts/SubmitScreenLayout';
+import SubmitScreenLayout from '../../components/forms/SubmitScreenLayout';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import ScreenLayout from '../../components/ui/ScreenLayout';

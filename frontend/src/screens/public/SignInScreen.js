@@ -16,7 +16,7 @@ import OfflineBanner from '../../components/ui/OfflineBanner';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
 import useSignIn from '../../hooks/accounts/useSignIn';
-import useSubmittableForm from '../../hooks/accounts/useSubmittableForm';
+import useSubmittableForm from '../../hooks/useSubmittableForm';
 import { SCREEN_CONTENT } from '../../styles/theme';
 import { useColors } from '../../styles/themeHooks';
 

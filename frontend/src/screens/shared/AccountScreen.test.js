@@ -7,7 +7,7 @@ import { buildSubscription, STUDIO_RECORDS } from '../../../tests/records';
 import { confirmPassword } from '../../api/credentialService';
 import AccountListener from '../../navigation/listeners/AccountListener';
 import { getRecordingPath } from '../../store/media/mediaPaths';
-import { readQueue, writeQueue } from '../../store/queue/queueStorage';
+import { readQueueEntries, writeQueueEntries } from '../../store/queue/queueStorage';
 
 const mockUnregisterDevice = jest.fn();
 
@@ -60,7 +60,7 @@ test('shows a new name while it waits to be sent', async () => {
 });
 
 test('shows what another profile has waiting', async () => {
-  await writeQueue('student-1', [QUEUED_RECORDING]);
+  await writeQueueEntries('student-1', [QUEUED_RECORDING]);
 
   await renderScreen('parent', 'Account', { profiles: FAMILY_PROFILES });
 
@@ -77,12 +77,12 @@ describe('signing out', () => {
   });
 
   test('keeps an unsent recording', async () => {
-    await writeQueue('student-1', [QUEUED_RECORDING]);
+    await writeQueueEntries('student-1', [QUEUED_RECORDING]);
     await renderScreen('student', 'Account');
 
     await signOut();
 
-    expect(await readQueue('student-1')).toEqual([QUEUED_RECORDING]);
+    expect(await readQueueEntries('student-1')).toEqual([QUEUED_RECORDING]);
   });
 
   test('removes the push token', async () => {
@@ -166,11 +166,11 @@ describe('AccountListener', () => {
     "erases a signed-out user's queue only for a deleted account: $isDeleted",
     async ({ isDeleted, expectedQueue }) => {
       callFunction.mockResolvedValue({ isDeleted });
-      await writeQueue('student-2', [QUEUED_RECORDING]);
+      await writeQueueEntries('student-2', [QUEUED_RECORDING]);
 
       await renderListener();
 
-      expect(await readQueue('student-2')).toEqual(expectedQueue);
+      expect(await readQueueEntries('student-2')).toEqual(expectedQueue);
     },
   );
 

@@ -11,8 +11,8 @@ import TroubleSpotsCard from '../../components/progress/TroubleSpotsCard';
 import AppText from '../../components/ui/AppText';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
+import QueryScreen from '../../components/ui/QueryScreen';
 import QueryView from '../../components/ui/QueryView';
-import RecordScreen from '../../components/ui/RecordScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import SectionHeading from '../../components/ui/SectionHeading';
 import StateMessage from '../../components/ui/StateMessage';
@@ -82,8 +82,8 @@ export default function AssignmentProgressScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useAssignment(route.params.assignmentId);
   return (
-    <RecordScreen title={t('shortcuts.progress')} query={query}>
+    <QueryScreen title={t('shortcuts.progress')} query={query}>
       {(assignment) => <AssignmentProgress key={assignment.id} assignment={assignment} navigation={navigation} />}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

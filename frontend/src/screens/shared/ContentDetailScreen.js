@@ -7,7 +7,7 @@ import RemoveContentButton from '../../components/library/RemoveContentButton';
 import ScorePanel from '../../components/library/ScorePanel';
 import TeacherContentActions from '../../components/library/TeacherContentActions';
 import PillButton from '../../components/ui/PillButton';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import useLibraryItem from '../../hooks/library/useLibraryItem';
 import useSession from '../../hooks/useSession';
@@ -42,8 +42,8 @@ export default function ContentDetailScreen({ navigation, route }) {
   }
 
   return (
-    <RecordScreen query={query} title={t('detail.title')}>
+    <QueryScreen query={query} title={t('detail.title')}>
       {renderDetail}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

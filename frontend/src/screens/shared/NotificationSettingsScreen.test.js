@@ -1,9 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
 import { createFakeNotifications } from '../../../tests/adapters/notificationAdapters';
 import { renderScreen } from '../../../tests/renderScreen';
-
-jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 function renderWithPermission(routeName, permission) {
   return renderScreen('parent', routeName, { adapters: { notifications: createFakeNotifications({ permission }) } });
@@ -43,11 +40,11 @@ test('builds each queued change on the unsent ones before it', async () => {
 });
 
 test("links to the phone's settings when the permission is blocked", async () => {
-  await renderWithPermission('NotificationSettings', 'blocked');
+  const { adapters } = await renderWithPermission('NotificationSettings', 'blocked');
 
   await pressControl('button', 'Open settings');
 
-  expect(openSettings).toHaveBeenCalled();
+  expect(adapters.openAppSettings).toHaveBeenCalled();
 });
 
 test('explains that Expo Go has no alerts', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import NameSearchField, { MIN_SEARCHABLE_COUNT } from '../../components/messages/NameSearchField';
+import NameSearchField, { MIN_SEARCHABLE_COUNT } from '../../components/forms/NameSearchField';
 import ThreadCard from '../../components/messages/ThreadCard';
 import QueryView from '../../components/ui/QueryView';
 import ScreenLayout from '../../components/ui/ScreenLayout';

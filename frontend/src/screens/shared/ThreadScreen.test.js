@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { buildTeacherLink } from '../../../tests/records';
 import { callFunction, renderScreen } from '../../../tests/renderScreen';
 import { pressButton } from '../../../tests/userActions';
 import { removeEntry } from '../../store/queue/queueSlice';
 
 const THREAD = { teacherId: 'teacher-1', studentId: 'student-1' };
-const DAY_MS = 86_400_000;
 
 function buildMessage(fields) {
   const sentAt = Date.parse('2027-01-13T09:30:00Z');
@@ -57,7 +57,7 @@ describe('reading', () => {
   });
 
   test('starts each day with one separator', async () => {
-    const yesterdayMessage = buildMessage({ id: 'message-0', sentAt: Date.now() - DAY_MS });
+    const yesterdayMessage = buildMessage({ id: 'message-0', sentAt: Date.now() - millisecondsInDay });
     await renderThread({ messages: [yesterdayMessage, buildMessage(), buildMessage({ id: 'message-2' })] });
 
     expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);

@@ -3,7 +3,7 @@ import { setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { audioMock } from '../../../tests/mocks/expoAudio';
-import { advanceSeconds, getButton, pressButton, renderPractice, setAppState } from '../../../tests/practiceSupport';
+import { advanceSeconds, firePressEvent, getButton, renderPractice, setAppState } from '../../../tests/practiceSupport';
 import { suspendAudioSession } from '../../hooks/audio/audioSession';
 
 jest.mock('expo-keep-awake', () => ({
@@ -15,7 +15,7 @@ beforeEach(() => audioMock.setPermission('granted'));
 
 async function renderWhileRecording(options) {
   const result = await renderPractice(options);
-  await pressButton('Record');
+  await firePressEvent('Record');
   await advanceSeconds(10);
   return result;
 }
@@ -29,7 +29,7 @@ describe('a recording', () => {
     const barRange = { startBar: 1, endBar: 2 };
     const { session } = await renderWhileRecording({ assignment: { barRange } });
 
-    await pressButton('Stop');
+    await firePressEvent('Stop');
 
     const keys = {
       studentId: 'student-1',
@@ -45,7 +45,7 @@ describe('a recording', () => {
   test('of a library piece has no assignment or teacher', async () => {
     const { session } = await renderWhileRecording({ params: { contentId: 'content-1' } });
 
-    await pressButton('Stop');
+    await firePressEvent('Stop');
 
     expect(listQueuedAttempts(session)).toMatchObject([
       { teacherId: null, assignmentId: null, contentId: 'content-1' },
@@ -88,7 +88,7 @@ describe('a recording', () => {
       { type: 'MicrophoneBuiltIn', uid: 'built-in' },
     ]);
 
-    await pressButton('Record');
+    await firePressEvent('Record');
 
     expect(setInput.mock.calls).toEqual(Platform.select({ ios: [['built-in']], android: [] }));
   });
@@ -97,7 +97,7 @@ describe('a recording', () => {
     const { session } = await renderWhileRecording();
     jest.spyOn(audioMock.getRecorder(), 'stop').mockResolvedValue({ isRecording: false });
 
-    await pressButton('Stop');
+    await firePressEvent('Stop');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn't finish/);
     expect(listQueuedAttempts(session)).toEqual([]);
@@ -105,9 +105,9 @@ describe('a recording', () => {
 
   test('silences the reference', async () => {
     await renderPractice();
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
-    await pressButton('Record');
+    await firePressEvent('Record');
 
     expect(audioMock.listPlayingSources()).toEqual([]);
     expect(getButton('Listen')).toBeDisabled();
@@ -115,10 +115,10 @@ describe('a recording', () => {
 
   test('is dropped when it is canceled during the count-in', async () => {
     const { session } = await renderPractice();
-    await pressButton('Record');
+    await firePressEvent('Record');
     await advanceSeconds(2);
 
-    await pressButton('Cancel');
+    await firePressEvent('Cancel');
 
     expect(listQueuedAttempts(session)).toEqual([]);
   });
@@ -126,7 +126,7 @@ describe('a recording', () => {
   test('does not start on a full phone', async () => {
     await renderPractice({ adapters: { getFreeDiskBytes: () => 1000 } });
 
-    await pressButton('Record');
+    await firePressEvent('Record');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/too full to record/);
   });
@@ -135,7 +135,7 @@ describe('a recording', () => {
     await renderPractice();
     jest.spyOn(audioMock.getRecorder(), 'prepareToRecordAsync').mockRejectedValue(new Error('session is busy'));
 
-    await pressButton('Record');
+    await firePressEvent('Record');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/End any call/);
   });
@@ -143,9 +143,9 @@ describe('a recording', () => {
   test('that could not be stored is queued on Retry', async () => {
     const { session } = await renderWhileRecording();
     jest.spyOn(session.files, 'moveToPath').mockRejectedValueOnce(new Error('no space left on device'));
-    await pressButton('Stop');
+    await firePressEvent('Stop');
 
-    await pressButton('Retry');
+    await firePressEvent('Retry');
 
     expect(listQueuedAttempts(session)).toHaveLength(1);
   });
@@ -186,7 +186,7 @@ describe('a recording is kept, with a message,', () => {
   test('when the student goes back', async () => {
     const { session, navigation } = await renderWhileRecording();
 
-    await pressButton('Back');
+    await firePressEvent('Back');
 
     expectKeptRecording(session, /The recording stopped/);
     expect(navigation.getCurrentRoute().name).toBe('Home');
@@ -224,7 +224,7 @@ describe('the microphone permission', () => {
     audioMock.setPermission('undetermined');
     await renderPractice();
 
-    await pressButton('Record');
+    await firePressEvent('Record');
 
     expect(audioMock.getRecorder().isRecording).toBe(true);
   });
@@ -233,7 +233,7 @@ describe('the microphone permission', () => {
     audioMock.setPermission('denied');
     const { adapters } = await renderPractice();
 
-    await pressButton('Open settings');
+    await firePressEvent('Open settings');
 
     expect(getButton('Record')).toBeDisabled();
     expect(adapters.openAppSettings).toHaveBeenCalledTimes(1);
@@ -243,7 +243,7 @@ describe('the microphone permission', () => {
     audioMock.setPermission('expired');
     await renderPractice();
 
-    await pressButton('Allow microphone');
+    await firePressEvent('Allow microphone');
 
     expect(getButton('Record')).toBeEnabled();
   });

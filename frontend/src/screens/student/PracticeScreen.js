@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import PracticeView from '../../components/practice/PracticeView';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import usePracticePiece from '../../hooks/practice/usePracticePiece';
 
 export default function PracticeScreen({ route }) {
@@ -8,8 +8,8 @@ export default function PracticeScreen({ route }) {
   const { assignmentId, contentId } = route.params;
   const pieceQuery = usePracticePiece({ assignmentId, contentId });
   return (
-    <RecordScreen title={t('title')} query={pieceQuery}>
+    <QueryScreen title={t('title')} query={pieceQuery}>
       {(piece) => <PracticeView key={assignmentId ?? contentId} piece={piece} />}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

@@ -4,8 +4,8 @@ import { audioMock } from '../../../tests/mocks/expoAudio';
 import {
   advanceSeconds,
   buildScaleAttempt,
+  firePressEvent,
   getButton,
-  pressButton,
   renderPractice,
   setAppState,
 } from '../../../tests/practiceSupport';
@@ -84,7 +84,7 @@ describe('the tempo', () => {
   test('returns to the remembered one after a drill', async () => {
     await renderPractice({ params: DRILL_PARAMS });
 
-    await pressButton('Play it all');
+    await firePressEvent('Play it all');
 
     expect(screen.getByText('70% · 63 bpm')).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('Listen', () => {
   test("plays at the slider's tempo with the pitch kept", async () => {
     await renderPractice();
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
     await moveSlider('Tempo', 40);
 
     expect(audioMock.getPlayingPlayer()).toMatchObject({
@@ -107,7 +107,7 @@ describe('Listen', () => {
   test('highlights the current bar', async () => {
     await renderPractice();
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
     expect(screen.getByTestId('playhead')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('Listen', () => {
   test('loops a passage of bars', async () => {
     await renderPractice({ params: DRILL_PARAMS });
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
     await advanceSeconds(3);
 
     // Bar 2 lasts from 2.67 to 5.33 seconds.
@@ -124,30 +124,30 @@ describe('Listen', () => {
 
   test('starts at the chosen bar', async () => {
     await renderPractice();
-    await pressButton('All bars');
-    await pressButton('Bar 3');
-    await pressButton('Increase First bar');
-    await pressButton('Done');
+    await firePressEvent('All bars');
+    await firePressEvent('Bar 3');
+    await firePressEvent('Increase First bar');
+    await firePressEvent('Done');
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
     expect(audioMock.getPlayingPlayer().currentTime).toBe(8);
   });
 
   test('starts at the chosen time of a piece without bars', async () => {
     await renderPractice({ assignment: { content: AUDIO_ONLY_CONTENT } });
-    await pressButton('All of it');
+    await firePressEvent('All of it');
     await moveSlider('Start', 12);
-    await pressButton('Done');
+    await firePressEvent('Done');
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
     expect(audioMock.getPlayingPlayer().currentTime).toBe(12);
   });
 
   test('stops when the app goes to the background', async () => {
     await renderPractice();
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
     await setAppState('background');
 
@@ -156,7 +156,7 @@ describe('Listen', () => {
 
   test('ends when the system pauses the player', async () => {
     await renderPractice();
-    await pressButton('Listen');
+    await firePressEvent('Listen');
     await advanceSeconds(1);
     const player = audioMock.getPlayingPlayer();
 
@@ -170,16 +170,16 @@ describe('Listen', () => {
     const { session } = await renderPractice({ isOnline: false });
     session.mediaCache.getUri.mockRejectedValue(new Error('network request failed'));
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/isn't on this phone yet/);
   });
 
   test('gives way to Last try', async () => {
     await renderPractice({ attempts: [buildScaleAttempt()] });
-    await pressButton('Listen');
+    await firePressEvent('Listen');
 
-    await pressButton('Last try');
+    await firePressEvent('Last try');
 
     expect(audioMock.listPlayingSources()).toEqual(['attempt-1']);
   });
@@ -188,7 +188,7 @@ describe('Listen', () => {
 describe('the metronome', () => {
   test('follows the slider, and is still on the beat after 500 beats', async () => {
     await renderPractice();
-    await pressButton('Metronome');
+    await firePressEvent('Metronome');
     await moveSlider('Tempo', 110);
 
     await advanceSeconds(305);
@@ -199,9 +199,9 @@ describe('the metronome', () => {
 
   test('is silent while the reference plays', async () => {
     await renderPractice();
-    await pressButton('Metronome');
+    await firePressEvent('Metronome');
 
-    await pressButton('Listen');
+    await firePressEvent('Listen');
     await advanceSeconds(3);
 
     expect(listClickTimes()).toEqual([]);
@@ -211,7 +211,7 @@ describe('the metronome', () => {
     await renderPractice({ assignment: { startTempo: 40 } });
     const startTimeMs = Date.now();
 
-    await pressButton('Record');
+    await firePressEvent('Record');
     await advanceSeconds(12);
 
     expect(listClickTimes().map((timeMs) => timeMs - startTimeMs)).toEqual(

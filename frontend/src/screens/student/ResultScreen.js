@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ResultView from '../../components/practice/ResultView';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import useAttemptResult from '../../hooks/practice/useAttemptResult';
 import usePracticePiece from '../../hooks/practice/usePracticePiece';
 
@@ -11,7 +11,7 @@ export default function ResultScreen({ route }) {
   const attempt = attemptQuery.data;
   const pieceQuery = usePracticePiece(attempt ?? {});
   return (
-    <RecordScreen closable title={t('result.title')} query={attempt ? pieceQuery : attemptQuery}>
+    <QueryScreen closable title={t('result.title')} query={attempt ? pieceQuery : attemptQuery}>
       {(piece) => (
         <ResultView
           attempt={attempt}
@@ -21,6 +21,6 @@ export default function ResultScreen({ route }) {
           onRetry={retry}
         />
       )}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

@@ -5,8 +5,8 @@ import { audioMock } from '../../../tests/mocks/expoAudio';
 import {
   advanceSeconds,
   buildScaleAttempt,
+  firePressEvent,
   getButton,
-  pressButton,
   renderWithScale,
   SCALE_CONTENT,
 } from '../../../tests/practiceSupport';
@@ -49,7 +49,7 @@ describe('an attempt without scores', () => {
   test('is sent again on Retry after a refusal', async () => {
     await renderQueuedResult({ state: 'refused', errorReason: 'not-allowed' });
 
-    await pressButton('Retry');
+    await firePressEvent('Retry');
 
     expect(screen.getByText('Sending your recording')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('an attempt without scores', () => {
   test('is queued for scoring on Retry after a timeout', async () => {
     const { session } = await renderResult({ ...NO_SCORES, state: 'failed', failureReason: 'timeout' });
 
-    await pressButton('Retry');
+    await firePressEvent('Retry');
 
     expect(session.store.getState().queue).toMatchObject([
       { kind: 'attemptRetry', payload: { attemptId: 'attempt-1' } },
@@ -132,7 +132,7 @@ describe('a scored attempt', () => {
   test("opens a tip's passage at a slower tempo", async () => {
     await renderResult({ wrongIndexes: [6] });
 
-    await pressButton(/Bar 2: you played C, not C♯/);
+    await firePressEvent(/Bar 2: you played C, not C♯/);
 
     expect(getButton('Bars 2–3')).toBeOnTheScreen();
     expect(screen.getByText('80% · 72 bpm')).toBeOnTheScreen();
@@ -145,7 +145,7 @@ describe('a scored attempt', () => {
     ];
     await renderResult({}, { attempts });
 
-    await pressButton('Slow to 90%');
+    await firePressEvent('Slow to 90%');
 
     expect(screen.getByText('90% · 81 bpm')).toBeOnTheScreen();
   });
@@ -171,32 +171,39 @@ describe('playback', () => {
     await fireEventAsync(seekBar, 'layout', { nativeEvent: { layout: { width: 200 } } });
     await fireEventAsync(seekBar, 'responderRelease', { nativeEvent: { locationX: 100 } });
 
-    await pressButton('Play the recording');
+    await firePressEvent('Play the recording');
 
     expect(audioMock.getPlayingPlayer().currentTime).toBe(7);
   });
 
   test('stops when another screen opens', async () => {
     const { navigation } = await renderResult();
-    await pressButton('Play the recording');
+    await firePressEvent('Play the recording');
 
     await act(async () => navigation.navigate('UnsentWrites'));
 
     expect(audioMock.listPlayingSources()).toEqual([]);
   });
 
-  test('of a marked note starts a second before it, and says what happened', async () => {
+  test('of a marked note says what happened', async () => {
     await renderResult({ wrongIndexes: [6] });
 
-    await pressButton('Bar 2: wrong note');
+    await firePressEvent('Bar 2: wrong note');
 
     expect(screen.getByText('Bar 2: C instead of C♯')).toBeOnTheScreen();
+  });
+
+  test('of a marked note starts a second before it', async () => {
+    await renderResult({ wrongIndexes: [6] });
+
+    await firePressEvent('Bar 2: wrong note');
+
     expect(audioMock.getPlayingPlayer()).toMatchObject({ source: 'attempt-1', currentTime: 6 });
   });
 
   test('of a marked note repeats in the reference', async () => {
     await renderResult({ wrongIndexes: [6] });
-    await pressButton('Bar 2: wrong note');
+    await firePressEvent('Bar 2: wrong note');
 
     await chooseReference();
 
@@ -205,7 +212,7 @@ describe('playback', () => {
 
   test('switches to the reference at the start of the same bar', async () => {
     await renderResult();
-    await pressButton('Play the recording');
+    await firePressEvent('Play the recording');
     await advanceSeconds(12);
 
     await chooseReference();
@@ -219,7 +226,7 @@ describe('a met goal', () => {
     const { navigation } = await renderResult({ metGoal: true });
     expect(screen.getByTestId('confetti')).toBeOnTheScreen();
 
-    await pressButton('Done');
+    await firePressEvent('Done');
     await act(async () => navigation.navigate('Result', { attemptId: 'attempt-1' }));
 
     expect(screen.queryByTestId('confetti')).toBeNull();

@@ -53,7 +53,7 @@ export default function StudentHomeScreen({ navigation }) {
           )}
         </QueryView>
       }
-      outro={<NotificationPrompt />}
+      listFooter={<NotificationPrompt />}
     >
       {assignments.length > 0 && <SectionHeading title={t('home.yourHomework')} />}
     </HomeLayout>

@@ -1,20 +1,20 @@
+import { compareByStudentName } from '@etudio/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import PaidActionError from '../../components/accounts/PaidActionError';
 import SubscriptionGate from '../../components/billing/SubscriptionGate';
 import DiscardGuard from '../../components/forms/DiscardGuard';
 import FieldFrame from '../../components/forms/FieldFrame';
 import FormField from '../../components/forms/FormField';
+import SubmitScreenLayout from '../../components/forms/SubmitScreenLayout';
 import AssignedBarsField from '../../components/homework/AssignedBarsField';
-import ContentSummary from '../../components/homework/ContentSummary';
+import ContentRow from '../../components/homework/ContentRow';
 import DueDateField from '../../components/homework/DueDateField';
 import GoalFields from '../../components/homework/GoalFields';
 import StudentsField from '../../components/homework/StudentsField';
 import IconTile from '../../components/ui/IconTile';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
-import PillButton from '../../components/ui/PillButton';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import StateMessage from '../../components/ui/StateMessage';
 import { useStudentLinks } from '../../hooks/homework/homeworkQueries';
@@ -28,7 +28,7 @@ function ContentField({ content, error, onPress }) {
   return (
     <FieldFrame error={error}>
       {content ? (
-        <ContentSummary content={content} onPress={onPress} />
+        <ContentRow content={content} onPress={onPress} />
       ) : (
         <ListRow
           leading={<IconTile icon="library-outline" />}
@@ -49,19 +49,14 @@ function AssignForm({ navigation, params, links }) {
   const studentIds = useWatch({ control: form.control, name: 'studentIds' });
   const firstStudentName = links.find((link) => link.studentId === studentIds[0])?.studentName ?? '';
 
-  const footer = (
-    <>
-      <PaidActionError error={submission.error} />
-      <PillButton
-        label={t('assign.submit', { count: studentIds.length, name: getFirstName(firstStudentName) })}
-        loading={submission.isPending}
-        onPress={form.handleSubmit(submission.run)}
-      />
-    </>
-  );
-
   return (
-    <ScreenLayout title={t('assign.title')} closable offlineMessage={t('assign.offline')} footer={footer}>
+    <SubmitScreenLayout
+      title={t('assign.title')}
+      closable
+      offlineMessage={t('assign.offline')}
+      submitLabel={t('assign.submit', { count: studentIds.length, name: getFirstName(firstStudentName) })}
+      submission={{ ...submission, submit: form.handleSubmit(submission.run) }}
+    >
       <Panel>
         <FormField
           form={form}
@@ -78,7 +73,7 @@ function AssignForm({ navigation, params, links }) {
       </Panel>
       <GoalFields form={form} content={content} />
       <DiscardGuard hasChanges={form.formState.isDirty} />
-    </ScreenLayout>
+    </SubmitScreenLayout>
   );
 }
 
@@ -88,9 +83,7 @@ export default function AssignScreen({ navigation, route }) {
   const title = t('assign.title');
 
   function renderForm(allLinks) {
-    const links = allLinks
-      .filter((link) => link.active)
-      .sort((first, second) => first.studentName.localeCompare(second.studentName));
+    const links = allLinks.filter((link) => link.active).sort(compareByStudentName);
     if (links.length > 0) return <AssignForm navigation={navigation} params={route.params ?? {}} links={links} />;
     return (
       <ScreenLayout title={title} closable>
@@ -107,9 +100,9 @@ export default function AssignScreen({ navigation, route }) {
 
   return (
     <SubscriptionGate title={title}>
-      <RecordScreen title={title} closable query={linkQuery}>
+      <QueryScreen title={title} closable query={linkQuery}>
         {renderForm}
-      </RecordScreen>
+      </QueryScreen>
     </SubscriptionGate>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ReviewView from '../../components/homework/ReviewView';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import { useAssignment } from '../../hooks/homework/homeworkQueries';
 import useCloseForm from '../../hooks/useCloseForm';
 
@@ -9,7 +9,7 @@ export default function AttemptReviewScreen({ route }) {
   const closeForm = useCloseForm();
   const query = useAssignment(route.params.assignmentId);
   return (
-    <RecordScreen title={t('review.title')} query={query}>
+    <QueryScreen title={t('review.title')} query={query}>
       {(assignment) => (
         <ReviewView
           key={assignment.id}
@@ -19,6 +19,6 @@ export default function AttemptReviewScreen({ route }) {
           onReviewed={() => closeForm(t('review.done'))}
         />
       )}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ContentEditForm from '../../components/library/ContentEditForm';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import useLibraryItem from '../../hooks/library/useLibraryItem';
 
 export default function EditContentScreen({ route }) {
@@ -8,8 +8,8 @@ export default function EditContentScreen({ route }) {
   const query = useLibraryItem(route.params.contentId);
   const layoutProps = { title: t('edit.title'), closable: true };
   return (
-    <RecordScreen query={query} {...layoutProps}>
+    <QueryScreen query={query} {...layoutProps}>
       {(content) => <ContentEditForm content={content} {...layoutProps} />}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

@@ -5,7 +5,7 @@ import LessonShareList from '../../components/library/LessonShareList';
 import TeacherSearch from '../../components/library/TeacherSearch';
 import ListRow from '../../components/ui/ListRow';
 import Panel from '../../components/ui/Panel';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import useLibraryItem from '../../hooks/library/useLibraryItem';
 
@@ -13,7 +13,7 @@ export default function ShareLessonScreen({ route }) {
   const { t } = useTranslation('library');
   const query = useLibraryItem(route.params.contentId);
   return (
-    <RecordScreen query={query} title={t('share.title')}>
+    <QueryScreen query={query} title={t('share.title')}>
       {(content) => (
         <ScreenLayout title={t('share.title')} offlineMessage={t('share.offline')}>
           <Panel>
@@ -27,6 +27,6 @@ export default function ShareLessonScreen({ route }) {
           <LessonShareList contentId={content.id} />
         </ScreenLayout>
       )}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

@@ -9,7 +9,7 @@ import WeekCard from '../../components/progress/WeekCard';
 import IconAction from '../../components/ui/IconAction';
 import Panel from '../../components/ui/Panel';
 import PillButton from '../../components/ui/PillButton';
-import RecordScreen from '../../components/ui/RecordScreen';
+import QueryScreen from '../../components/ui/QueryScreen';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import StateMessage from '../../components/ui/StateMessage';
 import { useRecentAttempts, useStudentLinks } from '../../hooks/homework/homeworkQueries';
@@ -81,8 +81,8 @@ export default function StudentDetailScreen({ navigation, route }) {
   const linkQuery = useStudentLinks();
   const link = linkQuery.data && (linkQuery.data.find(({ studentId }) => studentId === route.params.studentId) ?? null);
   return (
-    <RecordScreen title={t('review.student')} query={{ ...linkQuery, data: link }}>
+    <QueryScreen title={t('review.student')} query={{ ...linkQuery, data: link }}>
       {() => <StudentDetail link={link} navigation={navigation} />}
-    </RecordScreen>
+    </QueryScreen>
   );
 }

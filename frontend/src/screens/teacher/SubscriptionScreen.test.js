@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createFakeBilling } from '../../../tests/adapters/billingAdapters';
 import { buildSubscription } from '../../../tests/records';
 import { renderScreen } from '../../../tests/renderScreen';
+import { pressButton } from '../../../tests/userActions';
 import { createAppError } from '../../utils/errors';
 
 const IN_24_HOURS = Date.parse('2027-01-14T12:00:00Z');
@@ -14,10 +15,6 @@ async function renderWithSubscription(fields, { routeName = 'Subscription', bill
   const records = { subscriptions: fields ? [buildSubscription(fields)] : [] };
   const adapters = { createBilling: () => billing };
   return { billing, ...(await renderScreen('teacher', routeName, { records, adapters, isOnline })) };
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function createFailingMethod(reason) {

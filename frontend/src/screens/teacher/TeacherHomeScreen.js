@@ -69,7 +69,7 @@ export default function TeacherHomeScreen({ navigation }) {
           onFilterChange={setFilter}
         />
       }
-      intro={<SubscriptionBanner />}
+      topSection={<SubscriptionBanner />}
       shortcuts={shortcuts}
       items={students}
       itemGap={0}
@@ -87,7 +87,7 @@ export default function TeacherHomeScreen({ navigation }) {
           {() => <NoStudentsMessage studentFilter={studentFilter} onInvite={handleInvite} />}
         </QueryView>
       }
-      outro={
+      listFooter={
         <>
           <PendingInviteList />
           {hasActiveStudents && <NotificationPrompt />}

@@ -1,4 +1,4 @@
-import { readQueue } from '../queue/queueStorage';
+import { readQueueEntries } from '../queue/queueStorage';
 import { getProfileKey, readValue } from '../versionedStorage';
 
 /** The preference in which an open profile leaves its user's name for the other profiles on the phone. */
@@ -12,7 +12,7 @@ export function isChildProfile(profile) {
 export async function readProfileSummary(profile) {
   const [preferences, queueEntries] = await Promise.all([
     readValue(getProfileKey(profile.userId, 'preferences'), {}),
-    readQueue(profile.userId),
+    readQueueEntries(profile.userId),
   ]);
   return { profile, name: preferences[PROFILE_NAME_PREFERENCE] ?? null, queueEntries };
 }

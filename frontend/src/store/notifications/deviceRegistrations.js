@@ -1,17 +1,13 @@
 // The phone lists each `{ userId, token }` that it may have registered, outside any profile's storage. An entry leaves
 // the list only once the server has removed it, so a sign-out made offline is completed later.
+import pLimit from 'p-limit';
 import { registerDevice, unregisterDevice } from '../../api/deviceService';
 import { readValue, writeValue } from '../versionedStorage';
 
 const STORAGE_KEY = 'etudio/deviceRegistrations';
 
-let lastChange = Promise.resolve();
-
-/** Changes run one after another, so a removal never overtakes the registration that it undoes. */
-function enqueueChange(applyChange) {
-  lastChange = lastChange.then(applyChange, applyChange);
-  return lastChange;
-}
+// Changes run one after another, so a removal never overtakes the registration that it undoes.
+const enqueueChange = pLimit(1);
 
 async function readOtherRegistrations({ userId, token }) {
   const registrations = await readValue(STORAGE_KEY, []);

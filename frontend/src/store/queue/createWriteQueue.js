@@ -1,6 +1,6 @@
 import { getErrorReason, isRefusal } from '../../utils/errors';
 import { createId } from '../../utils/ids';
-import { selectHasLink } from '../connectionSlice';
+import { selectIsConnected } from '../connectionSlice';
 import { addEntry, removeEntry, selectQueueEntries, updateEntry } from './queueSlice';
 
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -33,7 +33,7 @@ export default function createWriteQueue({ store, sendEntry, saveEntries }) {
   }
 
   function sendReadyEntries() {
-    if (!isRunning || !selectHasLink(store.getState())) return;
+    if (!isRunning || !selectIsConnected(store.getState())) return;
     for (const entry of getEntries()) {
       if (isReady(entry)) processEntry(entry);
     }

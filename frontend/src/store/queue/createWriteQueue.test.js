@@ -5,7 +5,7 @@ import createWriteQueue from './createWriteQueue';
 const REFUSAL = Object.assign(new Error('denied'), { code: 'permission-denied' });
 
 function startQueue(sendEntry, { isOnline = true, saveEntries = async () => {} } = {}) {
-  const store = createAppStore({ connection: { hasLink: isOnline, isReachable: true } });
+  const store = createAppStore({ connection: { isConnected: isOnline, isReachable: true } });
   const queue = createWriteQueue({ store, sendEntry, saveEntries });
   queue.resume();
 

@@ -1,10 +1,10 @@
 import { getProfileKey, readValue, writeValue } from '../versionedStorage';
 
 /** Returns the stored queue entries of a profile, open or not. */
-export function readQueue(userId) {
+export function readQueueEntries(userId) {
   return readValue(getProfileKey(userId, 'queue'), []);
 }
 
-export function writeQueue(userId, entries) {
+export function writeQueueEntries(userId, entries) {
   return writeValue(getProfileKey(userId, 'queue'), entries);
 }

@@ -2,11 +2,15 @@ import { z } from 'zod';
 import { calendarDateSchema, idSchema } from '../common/fieldSchemas.js';
 import { MAX_TEMPO_PCT, MIN_TEMPO_PCT } from '../common/limits.js';
 
+const MAX_ASSIGNMENT_NOTE_LENGTH = 2000;
+const MAX_STUDENTS_PER_REQUEST = 300;
+
 export const MAX_TARGET_SCORE = 100;
 export const MAX_REQUIRED_ATTEMPTS = 100;
-export const MAX_ASSIGNMENT_NOTE_LENGTH = 2000;
-export const MAX_STUDENTS_PER_REQUEST = 300;
 export const MAX_WEEKLY_GOAL_DAYS = 7;
+
+export const DEFAULT_GOAL = { targetScore: 80, minAttempts: 3, startTempo: 70, goalTempo: 100 };
+export const DEFAULT_DAYS_UNTIL_DUE = 7;
 
 function createIntegerSchema(min, max, reason) {
   return z.int(reason).min(min, reason).max(max, reason);

@@ -1,7 +1,11 @@
+import { addCalendarDays } from '../common/calendar.js';
 import { isScoredContent } from './assignedContent.js';
+import { assignmentGoalSchema } from './assignmentSchemas.js';
 
 // Without this floor, a clean performance at half speed with the slider at the goal tempo totals 80.
 const MIN_PLAYED_TEMPO_PCT_OF_GOAL = 90;
+
+const EXTENSION_DAYS = 7;
 
 /** Returns whether `attempt` was both set to `goalTempo` or faster and played close to it. */
 export function isAtGoalTempo(attempt, goalTempo) {
@@ -36,4 +40,14 @@ export function listGoalConditions(assignment) {
 
 export function isGoalMet(assignment) {
   return listGoalConditions(assignment).every((condition) => condition.isMet);
+}
+
+/** Returns the fields of `assignment` that its teacher sets. */
+export function pickGoal(assignment) {
+  return assignmentGoalSchema.parse(assignment);
+}
+
+/** Returns the day a week after the due date, or a week from `today` when that has passed. */
+export function getExtendedDueDate({ dueDate }, today) {
+  return addCalendarDays(dueDate > today ? dueDate : today, EXTENSION_DAYS);
 }

@@ -5,5 +5,4 @@ export * from './attemptSummary.js';
 export * from './goal.js';
 export * from './limitNoteMarks.js';
 export * from './recordingTime.js';
-export * from './resolveTimeZone.js';
 export * from './totalScore.js';

@@ -1,8 +1,8 @@
-import { addMonths, differenceInCalendarDays, hoursToMilliseconds, parseISO } from 'date-fns';
+import { addMonths, differenceInCalendarDays, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getCalendarDate } from '../common/calendar.js';
 
 const MONTH_COUNTS_BY_PLAN = { monthly: 1, annual: 12 };
-const DAY_MS = hoursToMilliseconds(24);
 
 export const SUBSCRIPTION_PLANS = Object.keys(MONTH_COUNTS_BY_PLAN);
 
@@ -10,7 +10,7 @@ export const SUBSCRIPTION_PLANS = Object.keys(MONTH_COUNTS_BY_PLAN);
 export function addBillingPeriod(instant, plan) {
   const startDate = parseISO(getCalendarDate(instant, 'UTC'));
   const dayCount = differenceInCalendarDays(addMonths(startDate, MONTH_COUNTS_BY_PLAN[plan]), startDate);
-  return instant + dayCount * DAY_MS;
+  return instant + dayCount * millisecondsInDay;
 }
 
 /**
@@ -18,6 +18,6 @@ export function addBillingPeriod(instant, plan) {
  * With less than 24 hours of notice it renews once more, at `finalRenewalAt`.
  */
 export function calculateCancellation({ plan, periodEnd }, now) {
-  if (periodEnd - now >= DAY_MS) return { status: 'canceling', periodEnd, finalRenewalAt: null };
+  if (periodEnd - now >= millisecondsInDay) return { status: 'canceling', periodEnd, finalRenewalAt: null };
   return { status: 'canceling', periodEnd: addBillingPeriod(periodEnd, plan), finalRenewalAt: periodEnd };
 }

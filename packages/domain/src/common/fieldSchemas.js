@@ -2,7 +2,7 @@
 // through the `errors` sections of its locale files.
 import { z } from 'zod';
 import { INSTRUMENTS } from './instruments.js';
-import { MAX_NAME_LENGTH, MAX_TEMPO_PCT, MIN_TEMPO_PCT } from './limits.js';
+import { MAX_NAME_LENGTH } from './limits.js';
 
 export const ROLES = ['teacher', 'student', 'parent'];
 
@@ -32,5 +32,3 @@ export const emailSchema = z
 export const calendarDateSchema = z.iso.date('date-required');
 
 export const instrumentSchema = z.enum(INSTRUMENTS, 'instrument-required');
-
-export const tempoPctSchema = z.int().min(MIN_TEMPO_PCT).max(MAX_TEMPO_PCT);

@@ -11,3 +11,8 @@ export const LIBRARY_SOURCES = ['publisher', 'upload', 'audioOnly', 'shared'];
 export function getLibrarySource(content, userId) {
   return content.source === 'publisher' || content.ownerId === userId ? content.source : 'shared';
 }
+
+/** Returns whether `content` is in the library of the user `userId`. */
+export function isInLibrary(content, userId) {
+  return content.source === 'publisher' || content.ownerId === userId || content.sharedWithIds.includes(userId);
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createLineSchema, emailSchema, idSchema, instrumentSchema } from '../common/fieldSchemas.js';
+import { createLineSchema, idSchema, instrumentSchema } from '../common/fieldSchemas.js';
 import { MAX_TITLE_LENGTH, MAX_UPLOAD_BYTES } from '../common/limits.js';
 
 export const CONTENT_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8];
@@ -49,5 +49,3 @@ export const contentEditFormSchema = contentDetailsSchema.extend({
     .transform((text) => (text === '' ? null : Number(text)))
     .pipe(bpmSchema.nullable()),
 });
-
-export const teacherSearchSchema = z.object({ email: emailSchema });

@@ -1,4 +1,3 @@
 export * from './contentAccess.js';
 export * from './contentSchemas.js';
 export * from './librarySearch.js';
-export * from './normalizeForSearch.js';

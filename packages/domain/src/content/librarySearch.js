@@ -1,5 +1,5 @@
+import { normalizeForSearch } from '../common/normalizeForSearch.js';
 import { getLibrarySource } from './contentAccess.js';
-import { normalizeForSearch } from './normalizeForSearch.js';
 
 const WORD_SEPARATORS = /[\s.,:;!?()[\]"“”/_–—-]+/g;
 

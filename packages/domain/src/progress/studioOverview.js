@@ -1,5 +1,6 @@
-import { calculateAssignmentStatus, resolveTimeZone } from '../assignments/index.js';
+import { calculateAssignmentStatus } from '../assignments/index.js';
 import { getCalendarDate, getWeekStart } from '../common/calendar.js';
+import { resolveTimeZone } from '../common/resolveTimeZone.js';
 
 /** Returns the Monday of the week that contains `instant` in a student's `timeZone`. */
 export function getStudentWeekStart(instant, timeZone) {
@@ -9,6 +10,10 @@ export function getStudentWeekStart(instant, timeZone) {
 function hasPracticedThisWeek({ lastPracticedAt, studentTimeZone }, now) {
   if (lastPracticedAt === null) return false;
   return getStudentWeekStart(lastPracticedAt, studentTimeZone) >= getStudentWeekStart(now, studentTimeZone);
+}
+
+export function compareByStudentName(first, second) {
+  return first.studentName.localeCompare(second.studentName);
 }
 
 /** Returns a teacher's `links` by student name, each with `reviewCount`, `overdueCount` and `hasPracticedThisWeek`. */
@@ -26,7 +31,7 @@ export function summarizeStudents(links, openAssignments, now) {
       overdueCount: countStatus(link, 'overdue'),
       hasPracticedThisWeek: hasPracticedThisWeek(link, now),
     }))
-    .sort((first, second) => first.studentName.localeCompare(second.studentName));
+    .sort(compareByStudentName);
 }
 
 /** Returns the submitted assignments, the one that has waited longest first. */

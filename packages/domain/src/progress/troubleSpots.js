@@ -1,10 +1,9 @@
-// Content without bars is judged in sections of about two bars at a moderate tempo.
-const SECTION_DURATION_SEC = 4;
+import { PIANO_ROLL_SECTION_SEC } from '../practice/sections.js';
 
-function findSection(notation, note) {
+function findNoteSection(notation, note) {
   if (notation.kind === 'engraving') return notation.timeline.find(({ bar }) => bar === note.bar);
-  const startSec = Math.floor(note.startSec / SECTION_DURATION_SEC) * SECTION_DURATION_SEC;
-  return { startSec, endSec: startSec + SECTION_DURATION_SEC };
+  const startSec = Math.floor(note.startSec / PIANO_ROLL_SECTION_SEC) * PIANO_ROLL_SECTION_SEC;
+  return { startSec, endSec: startSec + PIANO_ROLL_SECTION_SEC };
 }
 
 /**
@@ -12,7 +11,7 @@ function findSection(notation, note) {
  * `{ bar?, startSec, endSec, attemptCount, errorCount, errorRate }`. Each counts only the attempts that covered it.
  */
 export function findTroubleSpots(attempts, notation) {
-  const sectionsByNoteIndex = notation.notes.map((note) => findSection(notation, note));
+  const sectionsByNoteIndex = notation.notes.map((note) => findNoteSection(notation, note));
   const talliesByStart = new Map();
 
   for (const attempt of attempts) {

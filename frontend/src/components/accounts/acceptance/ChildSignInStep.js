@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useChildSignIn } from '../../../hooks/accounts/useInviteAcceptance';
 import { getFirstName } from '../../../utils/names';
+import SubmitScreenLayout from '../../forms/SubmitScreenLayout';
 import StateMessage from '../../ui/StateMessage';
-import SubmitScreenLayout from '../SubmitScreenLayout';
 
 export default function ChildSignInStep({ code, studentName }) {
   const { t } = useTranslation('accounts');

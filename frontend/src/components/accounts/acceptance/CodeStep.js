@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FONT_SIZES } from '../../../styles/theme';
 import FormField from '../../forms/FormField';
+import SubmitScreenLayout from '../../forms/SubmitScreenLayout';
 import NoticeBanner from '../../ui/NoticeBanner';
 import Panel from '../../ui/Panel';
 import FormIntro from '../FormIntro';
-import SubmitScreenLayout from '../SubmitScreenLayout';
 
 export default function CodeStep({ codeForm }) {
   const { t } = useTranslation('accounts');

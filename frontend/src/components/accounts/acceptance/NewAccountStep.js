@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useNewAccountForm } from '../../../hooks/accounts/useInviteAcceptance';
 import DiscardGuard from '../../forms/DiscardGuard';
 import FormField from '../../forms/FormField';
+import SubmitScreenLayout from '../../forms/SubmitScreenLayout';
 import Panel from '../../ui/Panel';
 import NameField from '../NameField';
 import PasswordField from '../PasswordField';
-import SubmitScreenLayout from '../SubmitScreenLayout';
 import ConsentField from './ConsentField';
 import InviteSummary from './InviteSummary';
 

@@ -6,12 +6,12 @@ import { useOwnAccountForm } from '../../../hooks/accounts/useInviteAcceptance';
 import { getFirstName } from '../../../utils/names';
 import FieldFrame from '../../forms/FieldFrame';
 import FormField from '../../forms/FormField';
+import SubmitScreenLayout from '../../forms/SubmitScreenLayout';
 import IconTile from '../../ui/IconTile';
 import InitialsAvatar from '../../ui/InitialsAvatar';
 import OptionRow from '../../ui/OptionRow';
 import Panel from '../../ui/Panel';
 import QueryView from '../../ui/QueryView';
-import SubmitScreenLayout from '../SubmitScreenLayout';
 import ConsentField from './ConsentField';
 import InviteSummary from './InviteSummary';
 

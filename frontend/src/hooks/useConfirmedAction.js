@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import useAsyncAction from '../useAsyncAction';
+import useAsyncAction from './useAsyncAction';
 
-/** Runs `action` behind a ConfirmDialog: `ask` opens it, and `dialogProps` close it once the action succeeds. */
+/** Runs `action` behind a ConfirmDialog: `openDialog` opens it, and `dialogProps` close it once the action succeeds. */
 export default function useConfirmedAction(action) {
   const [visible, setVisible] = useState(false);
   const { run, isPending, error, clearError } = useAsyncAction(async (...parameters) => {
@@ -15,7 +15,7 @@ export default function useConfirmedAction(action) {
   }
 
   return {
-    ask: openDialog,
+    openDialog,
     dialogProps: { visible, loading: isPending, error, onConfirm: run, onDismiss: () => setVisible(false) },
   };
 }

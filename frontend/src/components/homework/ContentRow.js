@@ -4,7 +4,7 @@ import { joinDetails } from '../../utils/text';
 import ContentIcon from '../library/ContentIcon';
 import ListRow from '../ui/ListRow';
 
-export default function ContentSummary({ content, onPress }) {
+export default function ContentRow({ content, onPress }) {
   const { t } = useTranslation('homework');
   const length = content.lastBar
     ? t('bars.count', { count: content.lastBar })

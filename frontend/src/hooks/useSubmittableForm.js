@@ -1,5 +1,5 @@
-import useAsyncAction from '../useAsyncAction';
-import useSchemaForm from '../useSchemaForm';
+import useAsyncAction from './useAsyncAction';
+import useSchemaForm from './useSchemaForm';
 
 /** Returns `{ form, submit, isPending, error }`. `submit` validates the form and passes its values to `action`. */
 export default function useSubmittableForm(schema, defaultValues, action) {

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { createId } from '../../utils/ids';
+import { createId } from '../utils/ids';
 
 /** Returns `getRequestId(input)`, which repeats its id while `input` is unchanged, so that a retry creates nothing twice. */
 export default function useRequestId() {

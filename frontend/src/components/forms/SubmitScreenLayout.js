@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import PaidActionError from '../billing/PaidActionError';
 import PillButton from '../ui/PillButton';
 import ScreenLayout from '../ui/ScreenLayout';
-import PaidActionError from './PaidActionError';
 
 /** A ScreenLayout for a form that needs the network. `submission` is `{ submit, isPending, error }`. */
 export default function SubmitScreenLayout({ submitLabel, submitIcon, submission, ...layoutProps }) {

@@ -10,7 +10,7 @@ const waitForever = () => new Promise(() => {});
  * Returns a phone that runs the app's write queue against the real rules, callables and signed URLs.
  * `takeFault(stepName, attemptId)` returns the fault to inject into a step, or undefined for none.
  */
-export function createFaultyPhone({ context, student, firestore, takeFault }) {
+export function createFakePhone({ context, student, firestore, takeFault }) {
   // What survives a restart. A file's uri is its path.
   const filesByPath = new Map();
   let storedQueue = '[]';

@@ -1,6 +1,6 @@
 import { normalizeBarRange } from '@etudio/domain';
 import { useTranslation } from 'react-i18next';
-import StepperField from '../forms/StepperField';
+import StepperField from './StepperField';
 
 /** Chooses bars from `firstBar` to `lastBar`. A `value` of null is all of them. */
 export default function BarRangeFields({ firstBar, lastBar, value, onChange }) {

@@ -1,6 +1,5 @@
-import { queryChildrenOfParent } from '../../api/peopleService';
-import useLiveQuery from '../useLiveQuery';
-import useSession from '../useSession';
+import useChildLinks from './accounts/useChildLinks';
+import useSession from './useSession';
 
 /**
  * Returns `{ data, error, retry }`, where `data` is the query filter for documents about the viewer's students: all of a
@@ -8,7 +7,7 @@ import useSession from '../useSession';
  */
 export default function useMemberFilter() {
   const { userId, role } = useSession();
-  const children = useLiveQuery(role === 'parent' && queryChildrenOfParent(userId));
+  const children = useChildLinks();
 
   if (role === 'teacher') return { ...children, data: ['teacherId', '==', userId] };
   if (role === 'student') return { ...children, data: ['studentId', '==', userId] };

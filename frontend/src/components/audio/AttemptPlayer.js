@@ -1,4 +1,4 @@
-import RecordingPlayer from '../audio/RecordingPlayer';
+import RecordingPlayer from './RecordingPlayer';
 
 /** Plays an attempt, or an assignment's excerpt of one. */
 export default function AttemptPlayer({ attempt: { audioMediaId, waveform, durationSec }, ...playerProps }) {

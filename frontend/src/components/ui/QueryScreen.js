@@ -7,7 +7,7 @@ import StateMessage from './StateMessage';
  * Renders the screen `children(record)` once `query` has its record. Until then, and when the record does not exist,
  * it renders a ScreenLayout with the other props around the query's state.
  */
-export default function RecordScreen({ query, children, ...layoutProps }) {
+export default function QueryScreen({ query, children, ...layoutProps }) {
   const { t } = useTranslation();
   if (query.data) return children(query.data);
   return (

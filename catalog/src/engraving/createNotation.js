@@ -35,6 +35,11 @@ function readTransposeSemitones(meiDocument) {
   return hasOctaveClef ? 0 : undefined;
 }
 
+/** Returns the signed count of sharps in an MEI key signature: 2 for `2s`, -3 for `3f`. */
+function parseKeyFifths(keySignature) {
+  return Number.parseInt(keySignature || '0', 10) * (keySignature?.endsWith('f') ? -1 : 1);
+}
+
 /**
  * Engraves MusicXML (text, or the bytes of an .mxl archive). Returns the `notation` file of docs/catalog.md, and the
  * `score` for createScorePdf, with the same bar numbers.
@@ -70,7 +75,7 @@ export function createNotation(musicXml, { bpm, defaultTransposeSemitones = 0 } 
     bpm: bpm ?? Math.round(scoreBpm),
     beatsPerBar,
     durationSec: convertToSeconds(timemap.at(-1).tstamp),
-    keyFifths: Number.parseInt(keySignature || '0', 10) * (keySignature?.endsWith('f') ? -1 : 1),
+    keyFifths: parseKeyFifths(keySignature),
     transposeSemitones,
     notes: performedNotes.map(({ writtenMidi, writtenName, startMs, endMs, bar, elementIds }) => ({
       midi: writtenMidi - transposeSemitones,

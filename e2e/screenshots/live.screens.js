@@ -68,6 +68,11 @@ test("a teacher's call", async ({ backend, openPhone }) => {
   await captureCallState(phone, 'Reconnecting…', 'live-call-reconnecting-muted');
   await pressButton(phone, 'End');
   await captureCallState(phone, /seconds$/, 'live-call-ended');
+
+  await pressButton(phone, 'Done');
+  await pressButton(phone, /Mia Tanaka/);
+  await getText(phone, 'Declined').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'live-history-teacher');
 });
 
 test('a call that cannot start', async ({ backend, openPhone }) => {

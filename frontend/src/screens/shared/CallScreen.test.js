@@ -255,12 +255,15 @@ describe('a connected call', () => {
     expect(queryAudio().props.signaling).toBe(signaling);
   });
 
-  test("loads the notation of the student's assignment as the score", async () => {
-    const content = { ...buildAssignment().content, incipitMediaId: 'incipit-1', notationMediaId: 'notation-1' };
+  test.each([
+    ['engraved notation', { incipitMediaId: 'incipit-1', notationMediaId: 'score-1' }],
+    ['PDF', { incipitMediaId: null, scorePdfMediaId: 'score-1' }],
+  ])("loads an assignment's %s as the score", async (description, mediaIds) => {
+    const content = { ...buildAssignment().content, ...mediaIds };
     const { session } = await renderConnectedCall({ assignments: [{ ...buildAssignment(), content }] });
 
     await pressButton('Open score');
 
-    expect(session.mediaCache.getUri).toHaveBeenCalledWith('notation-1');
+    expect(session.mediaCache.getUri).toHaveBeenCalledWith('score-1');
   });
 });

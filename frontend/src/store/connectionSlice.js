@@ -5,7 +5,7 @@ const connectionSlice = createSlice({
   name: 'connection',
   initialState: { isConnected: true, isReachable: true },
   reducers: {
-    setOnline: (state, { payload }) => ({ isConnected: payload, isReachable: true }),
+    setConnected: (state, { payload }) => ({ isConnected: payload, isReachable: true }),
     setReachable: (state, { payload }) => ({ ...state, isReachable: payload }),
   },
   selectors: {
@@ -14,6 +14,6 @@ const connectionSlice = createSlice({
   },
 });
 
-export const { setOnline, setReachable } = connectionSlice.actions;
+export const { setConnected, setReachable } = connectionSlice.actions;
 export const { selectIsConnected, selectIsOnline } = connectionSlice.selectors;
 export default connectionSlice;

@@ -1,5 +1,5 @@
 import { describeReason } from '../utils/errors';
-import { setOnline } from './connectionSlice';
+import { setConnected } from './connectionSlice';
 import createAppStore from './createAppStore';
 import createMediaCache from './media/createMediaCache';
 import { persistProfileState, readProfileState } from './profileStorage';
@@ -12,7 +12,7 @@ import trackConnection from './trackConnection';
 /** Returns the session of nobody: a store for the connection state and toasts, and the guest client. */
 export function openGuestSession({ getClient, watchConnection }) {
   const store = createAppStore();
-  const stopWatching = watchConnection((isOnline) => store.dispatch(setOnline(isOnline)));
+  const stopWatching = watchConnection((isConnected) => store.dispatch(setConnected(isConnected)));
   return { userId: null, role: null, client: getClient(null), store, close: stopWatching };
 }
 

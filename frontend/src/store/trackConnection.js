@@ -1,7 +1,7 @@
 import { reconnectClient } from '../api/clientService';
 import { watchReachability } from '../api/documentService';
 import { queryUser } from '../api/peopleService';
-import { selectIsConnected, setOnline, setReachable } from './connectionSlice';
+import { selectIsConnected, setConnected, setReachable } from './connectionSlice';
 
 // Firestore also loses the server for a moment when the app returns to the foreground or changes networks.
 const UNREACHABLE_DELAY_MS = 10_000;
@@ -18,7 +18,7 @@ export default function trackConnection({ userId, client, store }, { watchConnec
 
   function handleConnectionChange(isConnected) {
     if (isConnected === selectIsConnected(store.getState())) return;
-    store.dispatch(setOnline(isConnected));
+    store.dispatch(setConnected(isConnected));
     restartUnreachableTimer();
     if (!isConnected) return;
     reconnectClient(client);

@@ -3,7 +3,7 @@ import { act, renderHook, screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../../tests/adapters/notificationAdapters';
 import { callFunction, renderScreen } from '../../../tests/renderScreen';
 import useUnregisterDevice from '../../hooks/notifications/useUnregisterDevice';
-import { setOnline } from '../../store/connectionSlice';
+import { setConnected } from '../../store/connectionSlice';
 import { AdapterContext } from '../../store/contexts';
 import NotificationListener from './NotificationListener';
 
@@ -189,7 +189,7 @@ describe('registration', () => {
     await screen.unmountAsync();
     const { session } = await renderListener('guest', { profiles: [], isOnline: false });
 
-    await act(async () => session.store.dispatch(setOnline(true)));
+    await act(async () => session.store.dispatch(setConnected(true)));
 
     expect(listCalls('unregisterDevice')).toEqual([REMOVAL]);
   });

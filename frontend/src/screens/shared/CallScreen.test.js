@@ -7,7 +7,7 @@ import { setAppState } from '../../../tests/practiceSupport';
 import { callFunction, renderScreen } from '../../../tests/renderScreen';
 import { pressButton } from '../../../tests/userActions';
 import { acquireAudioSession, PLAYBACK_MODE } from '../../hooks/audio/audioSession';
-import { setOnline } from '../../store/connectionSlice';
+import { setConnected } from '../../store/connectionSlice';
 
 const getCall = () => within(screen.getByTestId('call'));
 const queryAudio = () => screen.queryByTestId('live-audio');
@@ -184,7 +184,7 @@ describe('a connected call', () => {
     const { session } = await renderConnectedCall();
     await reportAudioState('dropped');
 
-    await act(async () => session.store.dispatch(setOnline(false)));
+    await act(async () => session.store.dispatch(setConnected(false)));
 
     expect(screen.getByText("You're offline. Reconnecting…")).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { setOnline } from '../connectionSlice';
+import { setConnected } from '../connectionSlice';
 import createAppStore from '../createAppStore';
 import createWriteQueue from './createWriteQueue';
 
@@ -39,7 +39,7 @@ test('sends in order after reconnecting', async () => {
   const { store, queue, enqueueEntries } = startQueue(async ({ id }) => sentIds.push(id), { isOnline: false });
   await enqueueEntries({ id: 'first' }, { id: 'second' });
 
-  store.dispatch(setOnline(true));
+  store.dispatch(setConnected(true));
   queue.resume();
   await jest.advanceTimersByTimeAsync(0);
 

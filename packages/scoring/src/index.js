@@ -1,11 +1,13 @@
 import { decodeAudio } from './decode/decodeAudio.js';
+import { containsSignal } from './features/containsSignal.js';
 import { summarizeAudio } from './features/summarizeAudio.js';
 
 export { analyzeReference, REFERENCE_VERSION } from './reference/analyzeReference.js';
 export { scoreAttempt } from './scoreAttempt.js';
 export { ScoringError } from './scoringError.js';
 
-/** Returns `{ durationSec, waveform }` for a recording that is stored without being scored. */
+/** Returns `{ durationSec, waveform, hasSignal }` for a recording that is stored without being scored. */
 export async function inspectAudio({ audioPath }) {
-  return summarizeAudio(await decodeAudio(audioPath));
+  const samples = await decodeAudio(audioPath);
+  return { ...summarizeAudio(samples), hasSignal: containsSignal(samples) };
 }

@@ -1,4 +1,5 @@
 import { alignEvents } from './align/alignEvents.js';
+import { removeDrift } from './align/followSinger.js';
 import { groupEvents } from './align/groupEvents.js';
 import { isSamePiece } from './align/isSamePiece.js';
 import { decodeAudio } from './decode/decodeAudio.js';
@@ -25,10 +26,10 @@ function assertValidOptions({ reference, tempoPct }) {
     throw new RangeError(`tempoPct must be a positive number, received ${tempoPct}`);
 }
 
-function assertRecognized({ samples, runs, expectedEvents, playedEvents }) {
+function assertRecognized({ samples, profile, runs, expectedEvents, playedEvents }) {
   const isMatch = isSamePiece(runs, expectedEvents, playedEvents);
   if (isMatch && runs.flat().length > MAX_CHANCE_MATCH_COUNT) return;
-  if (!containsMusic(samples)) throw new ScoringError('no-signal', 'The attempt audio contains no notes');
+  if (!containsMusic(samples, profile)) throw new ScoringError('no-signal', 'The attempt audio contains no notes');
   if (!isMatch) throw new ScoringError('no-match', 'The notes of the attempt do not match the reference');
 }
 
@@ -45,10 +46,11 @@ export async function scoreAttempt({ audioPath, reference, tempoPct, barRange, t
   const expectedEvents = groupEvents(expectedNotes);
   const playedEvents = groupEvents(playedNotes);
   const alignment = alignEvents(expectedEvents, playedEvents, 100 / tempoPct);
-  assertRecognized({ samples, runs: alignment.runs, expectedEvents, playedEvents });
+  assertRecognized({ samples, profile: reference.profile, runs: alignment.runs, expectedEvents, playedEvents });
 
   const runs = judgeTiming(alignment.runs);
-  const verdicts = judgeNotes({ expectedNotes, playedNotes, runs, profile });
+  const tunedNotes = profile.isVoice ? removeDrift(playedNotes, runs) : playedNotes;
+  const verdicts = judgeNotes({ expectedNotes, playedNotes: tunedNotes, runs, profile });
   return {
     ...calculateScores({ verdicts, runs, tempoPct }),
     playedTempoPct: roundToDigits(100 / alignment.timeScale, 1),

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { inspectAudio } from '../src/index.js';
 import { convertAudioFile, writeTemporaryFile, writeWavFile } from './support/audioFiles.js';
 import { MELODY, writePerformance } from './support/performances.js';
-import { synthesizeSilence } from './support/synthesize.js';
+import { addClicks, addNoise, synthesizeNotes, synthesizeSilence, synthesizeSpeech } from './support/synthesize.js';
 
 const melodyPath = writePerformance(MELODY, 'violin');
 const ENCODINGS = {
@@ -35,6 +35,22 @@ test('draws a flat waveform for silence', async () => {
 
   assert.deepEqual(waveform, new Array(48).fill(0));
 });
+
+const roomNoise = addNoise(synthesizeSilence(3), 0.01);
+const SIGNAL_CASES = [
+  ['silence', synthesizeSilence(3), false],
+  ['room noise', roomNoise, false],
+  ['a count-in alone', addClicks(roomNoise, [0.5, 1, 1.5, 2], 2600), false],
+  ['clapping', addClicks(roomNoise, [0.5, 1, 1.5, 2], 900), true],
+  ['speech', synthesizeSpeech(), true],
+  ['one long note', synthesizeNotes([{ midi: 69, startSec: 0, durationSec: 5 }], { instrument: 'violin' }), true],
+];
+
+for (const [name, samples, expected] of SIGNAL_CASES) {
+  test(`reports hasSignal ${expected} for ${name}`, async () => {
+    assert.equal((await inspectAudio({ audioPath: writeWavFile(samples) })).hasSignal, expected);
+  });
+}
 
 test('rejects an empty file with invalid-audio', async () => {
   await assert.rejects(inspectAudio({ audioPath: writeTemporaryFile('') }), { code: 'invalid-audio' });

@@ -47,6 +47,16 @@ test('accepts a singer an octave higher', async () => {
   await assertNoErrors(MELODY, { instrument: 'voice', notes: transposeNotes(MELODY, -12) });
 });
 
+test('accepts a singer who starts 70 cents flat', async () => {
+  await assertNoErrors(transposeNotes(MELODY, -0.7), { instrument: 'voice' });
+});
+
+test('accepts a singer who sinks by a semitone over the piece', async () => {
+  const playedNotes = MELODY.map((note, index) => ({ ...note, midi: note.midi - index / 15 }));
+
+  await assertNoErrors(playedNotes, { instrument: 'voice' });
+});
+
 for (const instrument of ['piano', 'flute']) {
   test(`does not take a metronome click at the written pitch for an omitted ${instrument} note`, async () => {
     const notes = transposeNotes(MELODY, 12);

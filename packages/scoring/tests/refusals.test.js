@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { calculateTotalScore } from '@etudio/domain';
 import { createNotes, MELODY, scorePerformance, scoreSamples } from './support/performances.js';
-import { addClicks, addNoise, synthesizeSilence, synthesizeSpeech } from './support/synthesize.js';
+import { addClicks, addNoise, synthesizeNotes, synthesizeSilence, synthesizeSpeech } from './support/synthesize.js';
 
 const BEAT_TIMES = MELODY.map((note) => note.startSec);
 const NON_MUSIC = {
   silence: synthesizeSilence(5),
   noise: addNoise(synthesizeSilence(5), 0.2),
+  'mains hum': synthesizeNotes([{ midi: 43.35, startSec: 0, durationSec: 5 }], {}),
   speech: synthesizeSpeech(),
   'a metronome alone': addClicks(addNoise(synthesizeSilence(9), 0.001), BEAT_TIMES, 1000),
 };

@@ -1,4 +1,4 @@
-import { bisector, least } from 'd3-array';
+import { bisector } from 'd3-array';
 import { isProbable } from '../evidence.js';
 import { clampValue } from '../numeric.js';
 import { searchAlignment } from './searchAlignment.js';
@@ -6,6 +6,8 @@ import { estimateLocalTimeScale, estimateTimeScale } from './timeScale.js';
 
 const MIN_TIME_SCALE = 0.25;
 const MAX_TIME_SCALE = 5;
+const SAME_TEMPO_TOLERANCE = 0.05;
+const OTHER_TEMPO_COST = 1;
 const playedBisector = bisector((match) => match.played.startSec);
 
 function splitRuns(matches, defaultScale) {
@@ -24,15 +26,25 @@ function splitRuns(matches, defaultScale) {
 
 const measureSpan = (events) => events.findLast(isProbable)?.startSec - events.find(isProbable)?.startSec;
 
+/** Returns the better matches of two: at the requested tempo, and at the tempo that the total duration implies. */
+function searchAtConstantTempo(expectedEvents, playedEvents, requestedScale) {
+  const spanRatio = measureSpan(playedEvents) / measureSpan(expectedEvents) || requestedScale;
+  const spanScale = clampValue(spanRatio, MIN_TIME_SCALE, MAX_TIME_SCALE);
+  const requested = searchAlignment(expectedEvents, playedEvents, () => requestedScale);
+  if (Math.abs(spanScale / requestedScale - 1) < SAME_TEMPO_TOLERANCE) return requested.matches;
+  const implied = searchAlignment(expectedEvents, playedEvents, () => spanScale);
+  return implied.cost + OTHER_TEMPO_COST < requested.cost ? implied.matches : requested.matches;
+}
+
 /**
  * Returns `{ runs, timeScale }`. A run is the matches between two jumps, each with its local `timeScale`.
  * The first search assumes a constant tempo, and the last follows the tempo curve that the first one found.
  */
 export function alignEvents(expectedEvents, playedEvents, requestedScale) {
-  const spanRatio = measureSpan(playedEvents) / measureSpan(expectedEvents) || requestedScale;
-  const constantScales = [requestedScale, clampValue(spanRatio, MIN_TIME_SCALE, MAX_TIME_SCALE)];
-  const drafts = constantScales.map((scale) => searchAlignment(expectedEvents, playedEvents, () => scale));
-  const tempoCurve = splitRuns(least(drafts, (draft) => draft.cost).matches, requestedScale).flat();
+  const tempoCurve = splitRuns(
+    searchAtConstantTempo(expectedEvents, playedEvents, requestedScale),
+    requestedScale,
+  ).flat();
   const getTimeScale = (playedSec) =>
     tempoCurve[playedBisector.center(tempoCurve, playedSec)]?.timeScale ?? requestedScale;
   const runs = splitRuns(searchAlignment(expectedEvents, playedEvents, getTimeScale).matches, requestedScale);

@@ -6,7 +6,7 @@ const SALIENT_SHARE = 0.2;
 
 /**
  * Groups `notes`, sorted by time, into events: single notes and chords. An event is
- * `{ startSec, confidence, notes, salientNotes }`, with the time and confidence of its clearest note.
+ * `{ pitch, startSec, confidence, notes, salientNotes }`, with the pitch, time and confidence of its clearest note.
  */
 export function groupEvents(notes) {
   const groupedNotes = new Set();
@@ -16,7 +16,13 @@ export function groupEvents(notes) {
     const members = sliceAround(notes, seed, CHORD_RADIUS_SEC).filter((note) => !groupedNotes.has(note));
     members.forEach((note) => groupedNotes.add(note));
     const salientNotes = members.filter((note) => note === seed || note.confidence > SALIENT_SHARE * seed.confidence);
-    events.push({ startSec: seed.startSec, confidence: seed.confidence, notes: members, salientNotes });
+    events.push({
+      pitch: seed.pitch,
+      startSec: seed.startSec,
+      confidence: seed.confidence,
+      notes: members,
+      salientNotes,
+    });
   }
   return events.sort((a, b) => a.startSec - b.startSec);
 }

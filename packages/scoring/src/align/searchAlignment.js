@@ -47,41 +47,50 @@ function listJumpTargets({ events, firstIndex }, index) {
   return [firstIndex, ...nearby.filter((target) => isProbable(events[target]))];
 }
 
-/** Returns a Map from each expected index that `played` can match to the cheapest way of arriving there. */
-function findArrivals(passage, beam, played, timeScale) {
-  const arrivals = new Map();
-  function offerArrival(index, cost, previous, isJump) {
-    if (!arrivals.has(index) || cost < arrivals.get(index).cost) arrivals.set(index, { cost, previous, isJump });
-  }
-  for (const { cost, match } of beam) {
-    const endIndex = Math.min(passage.events.length, match.index + 1 + MAX_STEP_EVENTS);
-    for (let index = match.index + 1; index < endIndex; index++) {
-      const missedWeight = sumWeightBetween(passage, match.index, index);
+/** Returns the cheapest step `{ index, cost, previous }` from the beam to each expected event within reach. */
+function findSteps(passage, beam, played, timeScale) {
+  const steps = new Map();
+  for (const { cost: previousCost, match: previous } of beam) {
+    const endIndex = Math.min(passage.events.length, previous.index + 1 + MAX_STEP_EVENTS);
+    for (let index = previous.index + 1; index < endIndex; index++) {
+      const missedWeight = sumWeightBetween(passage, previous.index, index);
       if (missedWeight > MAX_MISSED_WEIGHT) break;
-      const timingCost = calculateTimingCost(match, { expected: passage.events[index], played }, timeScale);
-      offerArrival(index, cost + MISSED_COST * missedWeight + timingCost, match, false);
+      const bestCost = steps.get(index)?.cost ?? Infinity;
+      const baseCost = previousCost + MISSED_COST * missedWeight;
+      if (baseCost >= bestCost) continue;
+      const cost = baseCost + calculateTimingCost(previous, { expected: passage.events[index], played }, timeScale);
+      if (cost < bestCost) steps.set(index, { index, cost, previous, isJump: false });
     }
   }
-  if (isProbable(played)) {
-    const [{ cost, match }] = beam;
-    for (const index of listJumpTargets(passage, match.index)) offerArrival(index, cost + JUMP_COST, match, true);
-  }
-  return arrivals;
+  return [...steps.values()];
+}
+
+function takeStep(passage, { index, cost, previous, isJump }, played) {
+  const expected = passage.events[index];
+  const similarity = measureSimilarity(expected, played);
+  const matchCost =
+    MISMATCH_COST * (1 - similarity) + WEAK_ONSET_COST * Math.abs(expected.confidence - played.confidence);
+  const reward = index > previous.furthestIndex ? PROGRESS_REWARD * expected.confidence : 0;
+  const furthestIndex = Math.max(index, previous.furthestIndex);
+  return {
+    cost: cost + matchCost - reward,
+    match: { index, furthestIndex, previous, expected, played, similarity, isJump },
+  };
 }
 
 function advanceBeam(passage, beam, played, timeScale) {
-  const hypotheses = beam.map(({ cost, match }) => ({ cost: cost + played.confidence, match }));
-  for (const [index, { cost, previous, isJump }] of findArrivals(passage, beam, played, timeScale)) {
-    const expected = passage.events[index];
-    const similarity = measureSimilarity(expected, played);
-    const matchCost =
-      MISMATCH_COST * (1 - similarity) + WEAK_ONSET_COST * Math.abs(expected.confidence - played.confidence);
-    const reward = index > previous.furthestIndex ? PROGRESS_REWARD * expected.confidence : 0;
-    const furthestIndex = Math.max(index, previous.furthestIndex);
-    const match = { index, furthestIndex, previous, expected, played, similarity, isJump };
-    hypotheses.push({ cost: cost + matchCost - reward, match });
+  const [leader] = beam;
+  const hypotheses = findSteps(passage, beam, played, timeScale).map((step) => takeStep(passage, step, played));
+  // Jumps are most of the work, so they are tried only for an event that no step explains well.
+  if (isProbable(played) && hypotheses.every(({ cost }) => cost > leader.cost)) {
+    for (const index of listJumpTargets(passage, leader.match.index)) {
+      hypotheses.push(
+        takeStep(passage, { index, cost: leader.cost + JUMP_COST, previous: leader.match, isJump: true }, played),
+      );
+    }
   }
-  return hypotheses.sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
+  const withExtraEvent = beam.map(({ cost, match }) => ({ cost: cost + played.confidence, match }));
+  return [...withExtraEvent, ...hypotheses].sort((a, b) => a.cost - b.cost).slice(0, BEAM_WIDTH);
 }
 
 function traceMatches(lastMatch) {

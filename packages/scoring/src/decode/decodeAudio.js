@@ -12,6 +12,7 @@ const MIN_INPUT_RATE = 8000;
 const MAX_INPUT_RATE = 384000;
 
 function mixToMono(channelData) {
+  if (channelData.length === 1) return channelData[0];
   const mono = new Float32Array(channelData[0].length);
   for (const channel of channelData) {
     for (let index = 0; index < mono.length; index++) mono[index] += channel[index] / channelData.length;

@@ -17,9 +17,14 @@ function createKernels(step, halfLength) {
 }
 
 function convolveAt(samples, startIndex, kernel) {
-  let total = 0;
-  for (let tap = 0; tap < kernel.length; tap++) total += samples[startIndex + tap] * kernel[tap];
-  return total;
+  // Two independent sums halve the latency of the additions.
+  let evenTotal = 0;
+  let oddTotal = 0;
+  for (let tap = 0; tap < kernel.length; tap += 2) {
+    evenTotal += samples[startIndex + tap] * kernel[tap];
+    oddTotal += samples[startIndex + tap + 1] * kernel[tap + 1];
+  }
+  return evenTotal + oddTotal;
 }
 
 /** Returns a function that converts consecutive chunks of one signal from `inputRate` to `outputRate`. */

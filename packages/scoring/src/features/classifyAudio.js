@@ -54,8 +54,11 @@ function isDecayingAt(contour, index) {
   return laterAmplitude < DECAY_RATIO * contour[index].amplitude;
 }
 
-/** Returns false for silence, noise, clicks and speech, none of which holds a pitch. */
-export const containsMusic = (samples) => measureShare(samples, isSteadyAt) >= MIN_STEADY_SHARE;
+/** Returns true if the audio holds pitches up to `maxPitch`. Silence, noise, clicks and speech do not. */
+export function containsMusic(samples, { maxPitch } = PITCH_RANGE) {
+  const isNoteAt = (contour, index) => contour[index].pitch <= maxPitch + 0.5 && isSteadyAt(contour, index);
+  return measureShare(samples, isNoteAt) >= MIN_STEADY_SHARE;
+}
 
 /** Returns true if the notes decay from their attack, as struck and plucked notes do. */
 export const hasDecayingNotes = (samples) => measureShare(samples, isDecayingAt) >= MIN_DECAY_SHARE;

@@ -8,22 +8,27 @@ const createWeights = (decay) => Array.from({ length: HARMONIC_COUNT + 1 }, (_, 
 export const CHORD_MODEL = { maxPitchCount: 8, weights: createWeights(0.7), maxNeighborRatio: 6 };
 /** A bowed chord and the reverberation of the previous note. Flat weights tolerate a weak fundamental. */
 export const MELODY_MODEL = { maxPitchCount: 4, weights: createWeights(0.3), maxNeighborRatio: 3 };
+const NO_PARTIALS = Array.from({ length: HARMONIC_COUNT + 2 }, () => null);
 /** A third of a semitone. */
 const FREQUENCY_TOLERANCE = 0.02;
 /** Phone microphones and small instrument bodies attenuate fundamentals below this frequency. */
 export const LOW_CUTOFF_HZ = 220;
+const DUPLICATE_TOLERANCE = 0.005;
+/** -34 dB. The search ends at the first estimate that is weaker than this beside the first one. */
+const MIN_RELATIVE_SALIENCE = 0.02;
 const SEED_PEAK_COUNT = 4;
 const MAX_SEED_HARMONIC = 6;
 const MISSING_FUNDAMENTAL_FACTOR = 0.75;
 
 /** Returns the peaks indexed by harmonic number. Each match updates the spacing, which follows a stiff string's stretch. */
 export function collectPartials(peaks, fundamentalHz) {
-  const partials = new Array(HARMONIC_COUNT + 2).fill(null);
+  const partials = NO_PARTIALS.slice();
   let spacingHz = fundamentalHz;
   for (const peak of peaks) {
-    const harmonic = Math.round(peak.frequencyHz / spacingHz);
+    const ratio = peak.frequencyHz / spacingHz;
+    const harmonic = Math.floor(ratio + 0.5);
     if (harmonic > HARMONIC_COUNT) break;
-    const deviation = Math.abs(peak.frequencyHz / spacingHz - harmonic);
+    const deviation = Math.abs(ratio - harmonic);
     if (harmonic === 0 || deviation > FREQUENCY_TOLERANCE * Math.min(harmonic, MAX_SEED_HARMONIC)) continue;
     if (partials[harmonic] && partials[harmonic].amplitude > peak.amplitude) continue;
     partials[harmonic] = peak;
@@ -48,13 +53,26 @@ function calculateSalience(partials, fundamentalHz, { weights, maxNeighborRatio 
   return partials[1] || fundamentalHz < LOW_CUTOFF_HZ ? salience : MISSING_FUNDAMENTAL_FACTOR * salience;
 }
 
+/** Returns the strongest peaks by insertion, which is several times faster than sorting all of them. */
+function selectSeeds(peaks) {
+  const seeds = [];
+  for (const peak of peaks) {
+    let index = Math.min(seeds.length, SEED_PEAK_COUNT);
+    for (; index > 0 && seeds[index - 1].amplitude < peak.amplitude; index--) seeds[index] = seeds[index - 1];
+    seeds[index] = peak;
+  }
+  return seeds.slice(0, SEED_PEAK_COUNT);
+}
+
 function findBestCandidate(peaks, minHz, maxHz, model) {
-  const seeds = peaks.toSorted((a, b) => b.amplitude - a.amplitude).slice(0, SEED_PEAK_COUNT);
+  const triedHz = [];
   let best = { salience: 0, partials: null };
-  for (const seed of seeds) {
+  for (const seed of selectSeeds(peaks)) {
     for (let harmonic = 1; harmonic <= MAX_SEED_HARMONIC; harmonic++) {
       const fundamentalHz = seed.frequencyHz / harmonic;
       if (fundamentalHz < minHz || fundamentalHz > maxHz) continue;
+      if (triedHz.some((otherHz) => Math.abs(otherHz - fundamentalHz) < DUPLICATE_TOLERANCE * otherHz)) continue;
+      triedHz.push(fundamentalHz);
       const partials = collectPartials(peaks, fundamentalHz);
       const salience = calculateSalience(partials, fundamentalHz, model);
       if (salience > best.salience) best = { salience, partials };
@@ -89,7 +107,7 @@ export function estimatePitches(peaks, { minPitch, maxPitch }, model) {
   let residualPeaks = peaks;
   while (estimates.length < model.maxPitchCount) {
     const candidate = findBestCandidate(residualPeaks, minHz, maxHz, model);
-    if (!candidate.partials) break;
+    if (!candidate.partials || candidate.salience ** 2 < MIN_RELATIVE_SALIENCE * estimates[0]?.salience) break;
     estimates.push(describeCandidate(candidate));
     residualPeaks = residualPeaks.filter((peak) => !candidate.partials.includes(peak));
   }

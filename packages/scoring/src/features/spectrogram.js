@@ -16,10 +16,13 @@ const VIBRATO_TOLERANCE = 0.02;
 /** Returns `{ binHz, frames }`, with the shortest window that resolves the harmonics of `minPitch`. */
 export function computeSpectrogram(samples, minPitch) {
   const windowSec = clampValue(PERIODS_PER_WINDOW / convertPitchToHz(minPitch), MIN_WINDOW_SEC, MAX_WINDOW_SEC);
-  const { binHz, computeSpectrum } = createSpectrumAnalyzer(windowSec);
-  const frames = Array.from({ length: countFrames(samples) }, (_, frame) =>
-    computeSpectrum(samples, frame * FRAME_SEC).slice(0, MAX_BIN_COUNT),
-  );
+  const { binHz, binCount, computeSpectrum } = createSpectrumAnalyzer(windowSec);
+  const frameLength = Math.min(binCount, MAX_BIN_COUNT);
+  const magnitudes = new Float32Array(countFrames(samples) * frameLength);
+  const frames = Array.from({ length: countFrames(samples) }, (_, frame) => {
+    magnitudes.set(computeSpectrum(samples, frame * FRAME_SEC).subarray(0, frameLength), frame * frameLength);
+    return magnitudes.subarray(frame * frameLength, (frame + 1) * frameLength);
+  });
   return { binHz, frames };
 }
 

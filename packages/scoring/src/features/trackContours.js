@@ -4,7 +4,6 @@ import { least, max } from 'd3-array';
 import { estimatePitches, MELODY_MODEL } from './estimatePitches.js';
 import { findPeaks } from './findPeaks.js';
 
-const MIN_RELATIVE_SALIENCE = 0.02;
 const MAX_STEP_SEMITONES = 0.6;
 const MIN_CONTOUR_FRAMES = 4;
 const MAX_GAP_FRAMES = 3;
@@ -37,7 +36,6 @@ export function trackContours({ binHz, frames }, pitchRange) {
     activeContours = activeContours.filter((contour) => frame - contour.at(-1).frame <= MAX_GAP_FRAMES);
     for (const { pitch, amplitude, salience } of estimates) {
       const point = { frame, pitch, amplitude, dominance: salience / maxSalience };
-      if (point.dominance < MIN_RELATIVE_SALIENCE) continue;
       const contour = findContinuedContour(activeContours, point);
       if (!contour) {
         activeContours.push([point]);

@@ -1,10 +1,19 @@
 // The acoustic reasons why a correct performance and its transcription differ. Each one withholds an error mark.
 import { isCertain, isProbable, STRONG_PRESENCE } from '../evidence.js';
 import { sliceAround, sliceByStart } from '../numeric.js';
-import { isHarmonicallyRelated, isOctaveApart, isOvertoneOf, isSamePitch, measureInterval } from '../pitch.js';
+import {
+  convertPitchToHz,
+  isHarmonicallyRelated,
+  isOctaveApart,
+  isOvertoneOf,
+  isSamePitch,
+  measureInterval,
+} from '../pitch.js';
 import { ONSET_RADIUS_SEC, SPREAD_CHORD_SEC } from './locateNotes.js';
 
 const MAX_HELD_SEC = 12;
+const ON_TIME_SEC = 0.06;
+const WEAK_ATTACK_CONFIDENCE = 0.1;
 const RELEASE_SEC = 0.05;
 /** Below C3, a phone records little of a note beyond the harmonics that it shares with the chord above it. */
 const BASS_PITCH = 48;
@@ -43,6 +52,17 @@ export function isMasked(target, { targets, playedNotes }) {
   );
 }
 
+/** A short low note cannot be told from a string that rings a semitone away: the two must beat at least twice. */
+export function isUnresolved(target, { targets, profile }) {
+  const countBeats = ({ note }) =>
+    target.durationSec * Math.abs(convertPitchToHz(note.pitch) - convertPitchToHz(target.note.pitch));
+  const isRinging = (other) => isProbable(other.note) && getEndSec(other) > target.startSec + RELEASE_SEC;
+  const neighbors = profile.isStruck
+    ? sliceByStart(targets, target.startSec - MAX_HELD_SEC, target.startSec + ONSET_RADIUS_SEC)
+    : [];
+  return neighbors.some((other) => isRinging(other) && !isSamePitch(other.note, target.note) && countBeats(other) < 2);
+}
+
 /** The expected pitch sounds on from an earlier attack, and a new attack is uncertain or too quick to detect. */
 export function isHeldOver(target, { playedNotes, profile }) {
   const middleSec = target.startSec + target.durationSec / 2;
@@ -54,7 +74,29 @@ export function isHeldOver(target, { playedNotes, profile }) {
   return candidates.some((played) => played.presence >= STRONG_PRESENCE && isSamePitch(played, target.note));
 }
 
+/** A mistimed match has another possible onset, on time: a scoop, a weak attack or the start of a spread chord. */
+export function isOnsetAmbiguous({ note, match }, { playedNotes, profile }) {
+  if (profile.isStruck || match.isStumble) return false;
+  const isRepeat = !isCertain(match.played) || !isCertain(match.expected);
+  if (profile.isVoice && isRepeat) return true;
+  const onTime = { startSec: match.played.startSec - match.delaySec };
+  const isScoop = (played) =>
+    profile.isVoice &&
+    isProbable(played) &&
+    measureInterval(played, note) < MAX_INFLECTION_SEMITONES &&
+    match.delaySec > 0 &&
+    match.delaySec < MAX_INFLECTION_SEC;
+  return sliceAround(playedNotes, onTime, ON_TIME_SEC).some(
+    (played) =>
+      isScoop(played) ||
+      (isSamePitch(played, note) &&
+        played.presence >= STRONG_PRESENCE &&
+        (isProbable(played) || (isRepeat && played.confidence >= WEAK_ATTACK_CONFIDENCE))),
+  );
+}
+
 export function isOctaveUncertain(target, played, { profile }) {
+  if (target.note.pitch < BASS_PITCH && isOvertoneOf(played, target.note)) return true;
   return isOctaveApart(target.note, played) && (profile.isVoice || target.note.pitch < RELIABLE_OCTAVE_PITCH);
 }
 

@@ -8,19 +8,22 @@ import {
   isHeldOver,
   isMasked,
   isOctaveUncertain,
+  isOnsetAmbiguous,
   isOvertoneOfHeldNote,
   isPartOfExpectedNote,
+  isUnresolved,
   listRelatedNotes,
 } from './explainNotes.js';
 import { locateNotes, ONSET_RADIUS_SEC, SPREAD_CHORD_SEC } from './locateNotes.js';
 
 /** An absent note and a new one beside it confirm each other, so a substitute needs less than an extra note does. */
-const MIN_SUBSTITUTE_CONFIDENCE = 0.3;
+const MIN_SUBSTITUTE_CONFIDENCE = 0.25;
 /** A substitute overrules a trace of the expected pitch only if it is adjacent and this much clearer. */
 const OVERRULE_MARGIN = 0.6;
 const ADJACENT_SEMITONES = 2.6;
 const SLIP_SEMITONES = 4.5;
-const MIN_MISSED_CONFIDENCE = 0.7;
+const MIN_MISSED_CONFIDENCE = 0.8;
+const MIN_TIMING_SIMILARITY = 0.5;
 const MIN_EVENT_SIMILARITY = 0.4;
 /** A weaker dip in a sustained reference note does not account for an attack in the attempt. */
 const MIN_REFERENCE_DIP_CONFIDENCE = 0.15;
@@ -71,10 +74,21 @@ function judgeTarget(target, unclaimedNotes, context) {
   );
   if (substitute && !isInOtherOctave) return { type: 'wrongPitch', played: substitute, startSec: substitute.startSec };
 
-  const isAbsent = !played && !isInOtherOctave && !isMasked(target, context) && !isHeldOver(target, context);
+  const isAbsent =
+    !played && !isInOtherOctave && ![isMasked, isUnresolved, isHeldOver].some((isHidden) => isHidden(target, context));
   if (isAbsent) return { type: 'missed' };
-  const type = match?.similarity > MIN_EVENT_SIMILARITY ? match.timing : 'correct';
+  const isMistimed =
+    match?.similarity > MIN_TIMING_SIMILARITY && match.timing !== 'correct' && !isOnsetAmbiguous(target, context);
+  const type = isMistimed ? match.timing : 'correct';
   return { type, played, startSec: played?.startSec ?? target.startSec };
+}
+
+/** A doubtful note of a recorded reference can be a fragment of the previous one, whose error is already marked. */
+function isReportable({ type, expected }, index, verdicts) {
+  if (type === 'correct' || isCertain(expected)) return true;
+  const previous = verdicts[index - 1];
+  if (previous && previous.type !== 'correct' && isSamePitch(previous.expected, expected)) return false;
+  return type !== 'missed' || expected.confidence >= MIN_MISSED_CONFIDENCE;
 }
 
 /** Sounds before the first note and after the last, such as tuning or playing on, are not part of the attempt. */
@@ -106,9 +120,7 @@ export function judgeNotes({ expectedNotes, playedNotes, runs, profile }) {
     if (verdict.type !== 'missed') verdictByNote.set(target.note, verdict);
   }
   return [
-    ...Array.from(verdictByNote, ([expected, verdict]) => ({ expected, ...verdict })).filter(
-      ({ type, expected }) => type !== 'missed' || expected.confidence >= MIN_MISSED_CONFIDENCE,
-    ),
+    ...Array.from(verdictByNote, ([expected, verdict]) => ({ expected, ...verdict })).filter(isReportable),
     ...listExtraNotes(unclaimedNotes, runs, context).map((played) => ({
       type: 'extra',
       played,

@@ -70,11 +70,12 @@ function judgeRun(run) {
   const toleranceSec = clampValue(SCATTER_FACTOR * scatterSec, MIN_TOLERANCE_SEC, MAX_TOLERANCE_SEC);
   return new Map(
     comparisons.map((comparison) => {
-      const { match, intervalSec, delaysBefore } = comparison;
+      const { match, delaySec, intervalSec, delaysBefore } = comparison;
       return [
         match,
         {
           timing: classifyTiming(comparison, toleranceSec),
+          delaySec,
           intervalSec,
           intervalErrorSec: delaysBefore[0] ?? 0,
           isStumble: delaysBefore[0] > PAUSE_SEC,

@@ -1,13 +1,15 @@
 import { greatest, least } from 'd3-array';
 import { isProbable, MIN_PRESENCE, STRONG_PRESENCE } from '../evidence.js';
 import { sliceAround, sliceByStart } from '../numeric.js';
-import { isSamePitch } from '../pitch.js';
+import { isSamePitch, measureInterval } from '../pitch.js';
 
 /** Two onsets this close are simultaneous. */
 export const ONSET_RADIUS_SEC = 0.1;
 /** A bow takes this long to cross the strings of a chord. */
 export const SPREAD_CHORD_SEC = 0.2;
 const LONG_NOTE_SEC = 0.3;
+/** In semitones. A voice is still moving toward the pitch when a quick note ends. */
+const QUICK_SUNG_TOLERANCE = 0.85;
 const SEARCH_RADIUS_SEC = 0.13;
 /** Includes a faint note, or the rest of a spread chord, at either end of a run. */
 const RUN_MARGIN_SEC = 0.8;
@@ -31,14 +33,15 @@ function locateRunNotes(expectedNotes, run) {
   });
 }
 
-function findPlayedNote(target, playedNotes, radiusSec, { isStruck, hasChords }) {
+function findPlayedNote(target, playedNotes, radiusSec, { isStruck, hasChords, isVoice }) {
   // Nothing masks a long note of a solo line, so a brief trace of its pitch is a click or an inflection.
   const isExposed = !isStruck && !hasChords && target.durationSec > LONG_NOTE_SEC;
   const minPresence = isExposed ? STRONG_PRESENCE : MIN_PRESENCE;
+  const isQuickSungNote = isVoice && target.durationSec <= LONG_NOTE_SEC;
+  const hasPitch = (played) =>
+    isQuickSungNote ? measureInterval(played, target.note) < QUICK_SUNG_TOLERANCE : isSamePitch(played, target.note);
   return greatest(
-    sliceAround(playedNotes, target, radiusSec).filter(
-      (played) => isSamePitch(played, target.note) && played.presence >= minPresence,
-    ),
+    sliceAround(playedNotes, target, radiusSec).filter((played) => hasPitch(played) && played.presence >= minPresence),
     (played) => played.confidence + played.presence - Math.abs(played.startSec - target.startSec) / SPREAD_CHORD_SEC,
   );
 }

@@ -1,4 +1,5 @@
 import { extent, mean } from 'd3-array';
+import { transposeToReference } from '../align/followSinger.js';
 import { groupEvents } from '../align/groupEvents.js';
 import { isProbable } from '../evidence.js';
 import { resolveProfile } from '../reference/instruments.js';
@@ -10,8 +11,6 @@ const LOWER_MARGIN = 7;
 const MIN_LOWER_MARGIN = 2;
 const UPPER_MARGIN = 12;
 
-const getPitch = (note) => note.pitch;
-
 function narrowProfile(profile, expectedNotes) {
   const hasChords = mean(groupEvents(expectedNotes), (event) => event.notes.length) > MIN_MEAN_CHORD_SIZE;
   if (profile.isVoice) return { ...profile, hasChords };
@@ -20,16 +19,10 @@ function narrowProfile(profile, expectedNotes) {
   return { ...profile, hasChords, minPitch, maxPitch: highest + UPPER_MARGIN };
 }
 
-function moveToExpectedOctave(playedNotes, expectedNotes) {
-  const distance = mean(expectedNotes, getPitch) - mean(playedNotes.filter(isProbable), getPitch);
-  const shift = 12 * Math.round(distance / 12) || 0;
-  return playedNotes.map((note) => ({ ...note, pitch: note.pitch + shift }));
-}
-
 /** Returns `{ playedNotes, profile }`: a transcription, and the profile narrowed to the passage that it used. */
 export function transcribeAttempt(samples, instrumentProfile, passageNotes) {
   const expectedNotes = passageNotes.filter(isProbable);
   const profile = narrowProfile(resolveProfile(instrumentProfile, samples), expectedNotes);
   const notes = transcribeAudio(samples, profile);
-  return { profile, playedNotes: profile.isVoice ? moveToExpectedOctave(notes, expectedNotes) : notes };
+  return { profile, playedNotes: profile.isVoice ? transposeToReference(notes, expectedNotes) : notes };
 }

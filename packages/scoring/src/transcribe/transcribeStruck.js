@@ -3,7 +3,7 @@ import { greatest, max, range } from 'd3-array';
 import { analyzeAttacks } from '../features/analyzeAttacks.js';
 import { CHORD_MODEL, collectPartials, estimatePitches, LOW_CUTOFF_HZ } from '../features/estimatePitches.js';
 import { calculateWeightedMedian, scaleDecibels, scaleToUnit } from '../numeric.js';
-import { convertPitchToHz } from '../pitch.js';
+import { convertHzToPitch, convertPitchToHz, isOvertoneOf } from '../pitch.js';
 import { estimateTuning } from './estimateTuning.js';
 
 // In each range, the evidence counts for nothing at the first value and is conclusive at the second.
@@ -14,6 +14,8 @@ const FUNDAMENTAL_GAIN_DB = [-16, -4];
 const SALIENCE_IN_CHORD_DB = [-28, -16];
 const SALIENCE_IN_RECORDING_DB = [-32, -16];
 const NEW_NOTE_GAIN_DB = [0, 4];
+/** A string that is struck again can gain more in one overtone than in its fundamental. */
+const NEW_OVERTONE_GAIN_DB = [2, 12];
 const SUSTAIN_DB = [-20, -10];
 const OVERTONE_DB = [-42, -18];
 const RELATIVE_STRENGTH = [0, 0.2];
@@ -21,6 +23,9 @@ const RELATIVE_STRENGTH = [0, 0.2];
 const DETUNING_SEMITONES = [0.8, 0.15];
 /** A bass note can lack its fundamental, so the octave above it can be the estimate. */
 const MIN_OCTAVE_SALIENCE = 0.3;
+const MIN_OWNER_SALIENCE = 0.1;
+const STRONG_HARMONIC_COUNT = 6;
+const MIN_OVERTONE_GAIN = 4;
 
 function estimateChord(attack, pitchRange) {
   const addedPeaks = attack.peaks
@@ -35,13 +40,24 @@ const findEstimate = (attack, pitch) => attack.estimates.find((estimate) => Math
 
 const measureGain = (partials) => max(partials.slice(1, 4), (partial) => partial?.gain) ?? 1;
 
+/** A room can cancel a fundamental at the microphone. Two new overtones show the note, unless other notes have both. */
+function measureOwnOvertones(attack, partials) {
+  const overtones = partials.slice(2, 5).filter((partial) => partial?.gain > MIN_OVERTONE_GAIN);
+  if (overtones.length < 2 || overtones[0] !== partials[2]) return 0;
+  const otherPartials = attack.estimates
+    .filter(({ salience }) => salience > MIN_OWNER_SALIENCE * attack.salience)
+    .flatMap((estimate) => estimate.partials.slice(1, STRONG_HARMONIC_COUNT + 1));
+  const isOwn = ({ frequencyHz }) => otherPartials.every((partial) => partial?.frequencyHz !== frequencyHz);
+  return overtones.some(isOwn) ? partials[2].amplitude : 0;
+}
+
 /** Returns the amplitude of the fundamental, or of the harmonics that can stand in for it. */
 function measureAmplitude(attack, pitch, partials) {
   const [, first, second, third, fourth, fifth] = partials.map((partial) => partial?.amplitude ?? 0);
   if (findEstimate(attack, pitch + 12)?.salience > MIN_OCTAVE_SALIENCE * attack.salience) {
     return Math.max(first, Math.min(second, third));
   }
-  if (convertPitchToHz(pitch) >= LOW_CUTOFF_HZ) return first;
+  if (convertPitchToHz(pitch) >= LOW_CUTOFF_HZ) return first || measureOwnOvertones(attack, partials);
   return Math.max(first, Math.min(second, third, Math.max(fourth, fifth)));
 }
 
@@ -69,11 +85,21 @@ function measureTonality(estimate, gridPitch) {
   );
 }
 
+function isAboveRingingNote(attack, estimate) {
+  return attack.peaks.some(
+    ({ frequencyHz, amplitude }) =>
+      amplitude > estimate.amplitude / 2 && isOvertoneOf(estimate, { pitch: convertHzToPitch(frequencyHz) }),
+  );
+}
+
 function measureNovelty(attack, typical, estimate, partials) {
   const prominence = Math.min(
     scaleDecibels(estimate.salience / attack.salience, SALIENCE_IN_CHORD_DB),
     scaleDecibels(estimate.salience / typical.salience, SALIENCE_IN_RECORDING_DB),
-    scaleDecibels(measureGain(partials), NEW_NOTE_GAIN_DB),
+    scaleDecibels(
+      measureGain(partials),
+      isAboveRingingNote(attack, estimate) ? NEW_OVERTONE_GAIN_DB : NEW_NOTE_GAIN_DB,
+    ),
   );
   return prominence * scaleToUnit(attack.strength / typical.strength, RELATIVE_STRENGTH);
 }

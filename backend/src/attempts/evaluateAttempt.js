@@ -9,7 +9,10 @@ function runEngineUntilDeadline({ getNow }, attempt, operation, options) {
 }
 
 async function inspectRecording(context, { attempt, audioPath }) {
-  const { durationSec, waveform } = await runEngineUntilDeadline(context, attempt, 'inspectAudio', { audioPath });
+  const { durationSec, waveform, hasSignal } = await runEngineUntilDeadline(context, attempt, 'inspectAudio', {
+    audioPath,
+  });
+  if (!hasSignal) return { state: 'failed', failureReason: 'no-signal' };
   return { state: 'unscored', durationSec: Math.round(durationSec), waveform };
 }
 

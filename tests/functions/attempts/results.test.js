@@ -76,6 +76,15 @@ test('stores an attempt on audio-only content unscored, and counts it', async ()
   assertFields(await readAssignment(assignment), { status: 'submitted', attemptCount: 1, bestTotal: null });
 });
 
+test('fails silence on audio-only content with no-signal', async () => {
+  const content = await createAudioOnlyContent(context, { teacher });
+  const assignment = await assignScale({ contentId: content.id });
+
+  const attempt = await submitAttempt(context, { assignment, audio: encodeTone('m4a', '-af volume=0') });
+
+  assertFields(attempt, { state: 'failed', failureReason: 'no-signal' });
+});
+
 test('scores library practice with no assignment', async () => {
   const attempt = await submitAttempt(context, { student, contentId: SCALE_ID });
 

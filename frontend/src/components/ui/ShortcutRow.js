@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import useCompactLayout from '../../hooks/useCompactLayout';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
@@ -12,6 +13,7 @@ const MIN_TILE_WIDTH = 64;
 export default function ShortcutRow({ shortcuts }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useCompactLayout();
   return (
     <Row wrap gap={8} style={styles.row}>
       {shortcuts.map(({ icon, label, badgeCount, onPress }) => (
@@ -22,7 +24,7 @@ export default function ShortcutRow({ shortcuts }) {
           style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
         >
           <Icon name={icon} size={24} color="primary" />
-          <AppText size="small" centered numberOfLines={2} style={styles.label}>
+          <AppText size={isCompact ? 'caption' : 'small'} centered numberOfLines={2} style={styles.label}>
             {label}
           </AppText>
           <CountBadge count={badgeCount} style={styles.badge} />

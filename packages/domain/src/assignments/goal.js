@@ -12,19 +12,23 @@ export function isAtGoalTempo(attempt, goalTempo) {
   return attempt.tempoPct >= goalTempo && attempt.playedTempoPct >= (goalTempo * MIN_PLAYED_TEMPO_PCT_OF_GOAL) / 100;
 }
 
-function coversAssignedBars(barRange, assignment) {
-  const startBar = assignment.barRange?.startBar ?? assignment.content.firstBar;
-  const endBar = assignment.barRange?.endBar ?? assignment.content.lastBar;
-  return barRange.startBar <= startBar && barRange.endBar >= endBar;
+function matchesAssignedBars(barRange, assignment) {
+  const wholePiece = { startBar: assignment.content.firstBar, endBar: assignment.content.lastBar };
+  const playedRange = barRange ?? wholePiece;
+  const assignedRange = assignment.barRange ?? wholePiece;
+  return playedRange.startBar === assignedRange.startBar && playedRange.endBar === assignedRange.endBar;
 }
 
 function coversWholeReference(timeRange, content) {
   return timeRange.startSec === 0 && timeRange.endSec >= content.durationSec;
 }
 
-/** Returns whether an attempt on this passage covers all that `assignment` asks for. A null range is the whole piece. */
+/**
+ * Returns whether an attempt is on the passage that `assignment` asks for. A null range is the whole piece.
+ * A longer passage does not count either, because its other bars would hide mistakes in the assigned ones.
+ */
 export function countsTowardGoal({ barRange, timeRange }, assignment) {
-  if (barRange && !coversAssignedBars(barRange, assignment)) return false;
+  if (!matchesAssignedBars(barRange, assignment)) return false;
   return !timeRange || coversWholeReference(timeRange, assignment.content);
 }
 

@@ -28,7 +28,7 @@ const PASSAGE_CASES = [
   ['counts a range of all the bars', { barRange: { startBar: 0, endBar: 16 } }, null, true],
   ['does not count two bars of a whole piece', { barRange: { startBar: 3, endBar: 4 } }, null, false],
   ['counts exactly the assigned bars', { barRange: BARS_5_TO_8 }, BARS_5_TO_8, true],
-  ['counts the whole piece for assigned bars', {}, BARS_5_TO_8, true],
+  ['does not count the whole piece for assigned bars', {}, BARS_5_TO_8, false],
   ['does not count as many other bars', { barRange: { startBar: 6, endBar: 9 } }, BARS_5_TO_8, false],
   ['does not count a part of the reference audio', { timeRange: { startSec: 0, endSec: 20 } }, null, false],
   ['counts all of the reference audio', { timeRange: { startSec: 0, endSec: 38 } }, null, true],

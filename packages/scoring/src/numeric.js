@@ -4,8 +4,8 @@ const startBisector = bisector((item) => item.startSec);
 
 export const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
-/** Maps `value` linearly to 0-1, with 0 at `zeroAt` and 1 at `oneAt`, and clamps the result. */
-export const scaleToUnit = (value, [zeroAt, oneAt]) => clampValue((value - zeroAt) / (oneAt - zeroAt), 0, 1);
+/** Maps `value` linearly to 0-1, with 0 at `range[0]` and 1 at `range[1]`, and clamps the result. */
+export const scaleToUnit = (value, range) => clampValue((value - range[0]) / (range[1] - range[0]), 0, 1);
 
 /** Adding 0 turns -0, which JSON cannot hold, into 0. */
 export const roundToDigits = (value, digitCount) => Math.round(value * 10 ** digitCount) / 10 ** digitCount + 0;

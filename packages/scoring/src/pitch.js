@@ -7,7 +7,7 @@ const OVERTONE_INTERVALS = [2, 3, 4, 5, 6, 7, 8].map((harmonic) => 12 * Math.log
 
 export const convertHzToPitch = (frequencyHz) => 69 + 12 * Math.log2(frequencyHz / 440);
 
-export const convertPitchToHz = (pitch) => 440 * 2 ** ((pitch - 69) / 12);
+export const convertPitchToHz = (pitch) => 440 * Math.exp((Math.LN2 * (pitch - 69)) / 12);
 
 /** Returns the distance in semitones between two objects that have a `pitch`. */
 export const measureInterval = (a, b) => Math.abs(a.pitch - b.pitch);

@@ -74,6 +74,12 @@ for (const [name, outputOptions] of Object.entries(ENCODINGS)) {
   });
 }
 
+test('accepts a variable-bit-rate MP3 file that has no frame count', async () => {
+  const audioPath = convertAudioFile(melodyPath, '-af adelay=1250 -q:a 2 -write_xing 0 -f mp3');
+
+  assert.equal(Math.round((await inspectAudio({ audioPath })).durationSec), 10);
+});
+
 test('rejects a file that declares 16 minutes with too-long', async () => {
   const audioPath = convertAudioFile(melodyPath, '-af aresample=8000,apad -t 960 -f flac');
 

@@ -2,7 +2,7 @@
 // (Smith and Gossett, "A flexible sampling-rate conversion method", 1984).
 // libsamplerate's fastest sinc converter alone takes longer than the rest of the engine.
 
-const ZERO_CROSSING_COUNT = 6;
+const ZERO_CROSSING_COUNT = 4;
 const PHASE_COUNT = 128;
 
 function createKernels(step, halfLength) {

@@ -6,6 +6,8 @@ import { createSpectrumAnalyzer } from './spectrum.js';
 
 /** Each spectrum uses the longest of these windows that fits between two attacks. */
 const WINDOW_SECS = [0.08, 0.11, 0.15, 0.2];
+/** -54 dB, for the softest note of a chord. */
+const MIN_RELATIVE_AMPLITUDE = 0.002;
 const ATTACK_SEC = 0.01;
 /** The earlier window overlaps the attack with its tail, where a Hann window has almost no weight. */
 const BEFORE_SHARE = 0.35;
@@ -31,7 +33,7 @@ function findAttackPeaks(samples, { startSec, durationSec, previousGapSec }, ana
   const peaks = findPeaks(
     after.computeSpectrum(samples, startSec + ATTACK_SEC + after.windowSec / 2),
     after.binHz,
-    ATTACK_FLOOR,
+    MIN_RELATIVE_AMPLITUDE,
   );
   const measurePeaks = ({ computeSpectrum, binHz }, offsetSec) => {
     const magnitudes = computeSpectrum(samples, startSec + offsetSec);
@@ -47,7 +49,6 @@ function findAttackPeaks(samples, { startSec, durationSec, previousGapSec }, ana
     sustain: late[index] / early[index],
   }));
 }
-const ATTACK_FLOOR = 0.002;
 
 /**
  * Returns `{ startSec, durationSec, strength, peaks }` for each attack. A peak's `gain` is its amplitude ratio across

@@ -1,59 +1,75 @@
 // Multiple-F0 estimation by iterative harmonic summation and cancellation, with a spectral smoothness constraint
 // (Klapuri, "Multiple fundamental frequency estimation based on harmonicity and spectral smoothness", 2003).
+// This is the engine's innermost loop, so a candidate is evaluated without allocating.
 import { convertHzToPitch, convertPitchToHz } from '../pitch.js';
 
+/** Phone microphones and small instrument bodies attenuate fundamentals below this frequency. */
+export const LOW_CUTOFF_HZ = 220;
+const MISSING_FUNDAMENTAL_FACTOR = 0.75;
 const HARMONIC_COUNT = 18;
-const createWeights = (decay) => Array.from({ length: HARMONIC_COUNT + 1 }, (_, harmonic) => harmonic ** -decay);
+/** A third of a semitone. */
+const FREQUENCY_TOLERANCE = 0.02;
+const DUPLICATE_TOLERANCE = 0.005;
+/** -34 dB from the first estimate. The search ends there. */
+const MIN_RELATIVE_SALIENCE = 0.02;
+/** Candidates are the strongest peaks, each taken as one of the first harmonics. */
+const SEED_PEAK_COUNT = 4;
+const MAX_SEED_HARMONIC = 6;
+
+const createWeights = (decay) => Float64Array.from({ length: HARMONIC_COUNT + 1 }, (_, harmonic) => harmonic ** -decay);
+
 /** The upper harmonics of a chord's notes coincide, so the lower ones count most. A plucked spectrum is uneven. */
 export const CHORD_MODEL = { maxPitchCount: 8, weights: createWeights(0.7), maxNeighborRatio: 6 };
 /** A bowed chord and the reverberation of the previous note. Flat weights tolerate a weak fundamental. */
 export const MELODY_MODEL = { maxPitchCount: 4, weights: createWeights(0.3), maxNeighborRatio: 3 };
-const NO_PARTIALS = Array.from({ length: HARMONIC_COUNT + 2 }, () => null);
-/** A third of a semitone. */
-const FREQUENCY_TOLERANCE = 0.02;
-/** Phone microphones and small instrument bodies attenuate fundamentals below this frequency. */
-export const LOW_CUTOFF_HZ = 220;
-const DUPLICATE_TOLERANCE = 0.005;
-/** -34 dB. The search ends at the first estimate that is weaker than this beside the first one. */
-const MIN_RELATIVE_SALIENCE = 0.02;
-const SEED_PEAK_COUNT = 4;
-const MAX_SEED_HARMONIC = 6;
-const MISSING_FUNDAMENTAL_FACTOR = 0.75;
 
-/** Returns the peaks indexed by harmonic number. Each match updates the spacing, which follows a stiff string's stretch. */
-export function collectPartials(peaks, fundamentalHz) {
-  const partials = NO_PARTIALS.slice();
+/** The output of matchHarmonics, indexed by harmonic number. An absent harmonic has amplitude 0. */
+const harmonicAmplitudes = new Float64Array(HARMONIC_COUNT + 2);
+const harmonicPeakIndexes = new Int32Array(HARMONIC_COUNT + 2);
+
+/** Each match updates the spacing, which follows the stretched harmonics of a stiff string. */
+function matchHarmonics(peaks, fundamentalHz) {
+  for (let harmonic = 1; harmonic <= HARMONIC_COUNT; harmonic++) harmonicAmplitudes[harmonic] = 0;
   let spacingHz = fundamentalHz;
-  for (const peak of peaks) {
-    const ratio = peak.frequencyHz / spacingHz;
-    const harmonic = Math.floor(ratio + 0.5);
+  for (let index = 0; index < peaks.length; index++) {
+    const { frequencyHz, amplitude } = peaks[index];
+    const ratio = frequencyHz / spacingHz;
+    const harmonic = (ratio + 0.5) | 0;
     if (harmonic > HARMONIC_COUNT) break;
-    const deviation = Math.abs(ratio - harmonic);
-    if (harmonic === 0 || deviation > FREQUENCY_TOLERANCE * Math.min(harmonic, MAX_SEED_HARMONIC)) continue;
-    if (partials[harmonic] && partials[harmonic].amplitude > peak.amplitude) continue;
-    partials[harmonic] = peak;
-    if (harmonic > 2) spacingHz = (spacingHz + peak.frequencyHz / harmonic) / 2;
+    const tolerance = FREQUENCY_TOLERANCE * Math.min(harmonic, MAX_SEED_HARMONIC);
+    if (Math.abs(ratio - harmonic) > tolerance || amplitude < harmonicAmplitudes[harmonic]) continue;
+    harmonicAmplitudes[harmonic] = amplitude;
+    harmonicPeakIndexes[harmonic] = index;
+    if (harmonic > 2) spacingHz = (spacingHz + frequencyHz / harmonic) / 2;
+  }
+}
+
+/** Returns the peaks that are harmonics of `fundamentalHz`, indexed by harmonic number, with null where none is. */
+export function collectPartials(peaks, fundamentalHz) {
+  matchHarmonics(peaks, fundamentalHz);
+  const partials = [];
+  for (let harmonic = 0; harmonic <= HARMONIC_COUNT; harmonic++) {
+    partials.push(harmonicAmplitudes[harmonic] > 0 ? peaks[harmonicPeakIndexes[harmonic]] : null);
   }
   return partials;
 }
 
-const getAmplitude = (partial) => (partial ? partial.amplitude : 0);
-
 /** A partial counts only as far as its neighbors support it, so a subharmonic of a real note scores nothing. */
-function calculateSalience(partials, fundamentalHz, { weights, maxNeighborRatio }) {
-  let salience = Math.sqrt(getAmplitude(partials[1]));
+function calculateSalience(peaks, fundamentalHz, { weights, maxNeighborRatio }) {
+  matchHarmonics(peaks, fundamentalHz);
+  let salience = Math.sqrt(harmonicAmplitudes[1]);
   for (let harmonic = 2; harmonic <= HARMONIC_COUNT; harmonic++) {
-    if (!partials[harmonic]) continue;
-    const { amplitude } = partials[harmonic];
+    if (harmonicAmplitudes[harmonic] === 0) continue;
     // A clarinet's low register has odd harmonics only.
-    const oddNeighbor = harmonic % 2 === 1 ? getAmplitude(partials[harmonic - 2]) : 0;
-    const support = Math.max(getAmplitude(partials[harmonic - 1]), getAmplitude(partials[harmonic + 1]), oddNeighbor);
-    salience += weights[harmonic] * Math.sqrt(Math.min(amplitude, maxNeighborRatio * support));
+    const oddNeighbor = harmonic % 2 === 1 ? harmonicAmplitudes[harmonic - 2] : 0;
+    const support = Math.max(harmonicAmplitudes[harmonic - 1], harmonicAmplitudes[harmonic + 1], oddNeighbor);
+    salience += weights[harmonic] * Math.sqrt(Math.min(harmonicAmplitudes[harmonic], maxNeighborRatio * support));
   }
-  return partials[1] || fundamentalHz < LOW_CUTOFF_HZ ? salience : MISSING_FUNDAMENTAL_FACTOR * salience;
+  const lacksFundamental = harmonicAmplitudes[1] === 0 && fundamentalHz >= LOW_CUTOFF_HZ;
+  return (lacksFundamental ? MISSING_FUNDAMENTAL_FACTOR * salience : salience) ** 2;
 }
 
-/** Returns the strongest peaks by insertion, which is several times faster than sorting all of them. */
+/** Returns the strongest peaks by insertion, which avoids sorting all of them. */
 function selectSeeds(peaks) {
   const seeds = [];
   for (const peak of peaks) {
@@ -64,52 +80,68 @@ function selectSeeds(peaks) {
   return seeds.slice(0, SEED_PEAK_COUNT);
 }
 
-function findBestCandidate(peaks, minHz, maxHz, model) {
-  const triedHz = [];
-  let best = { salience: 0, partials: null };
+function listCandidates(peaks, minHz, maxHz) {
+  const candidates = [];
   for (const seed of selectSeeds(peaks)) {
     for (let harmonic = 1; harmonic <= MAX_SEED_HARMONIC; harmonic++) {
       const fundamentalHz = seed.frequencyHz / harmonic;
-      if (fundamentalHz < minHz || fundamentalHz > maxHz) continue;
-      if (triedHz.some((otherHz) => Math.abs(otherHz - fundamentalHz) < DUPLICATE_TOLERANCE * otherHz)) continue;
-      triedHz.push(fundamentalHz);
-      const partials = collectPartials(peaks, fundamentalHz);
-      const salience = calculateSalience(partials, fundamentalHz, model);
-      if (salience > best.salience) best = { salience, partials };
+      if (fundamentalHz < minHz) break;
+      if (fundamentalHz <= maxHz && !includesFrequency(candidates, fundamentalHz)) candidates.push(fundamentalHz);
     }
   }
-  return best;
+  return candidates;
 }
 
-function describeCandidate({ salience, partials }) {
+function includesFrequency(frequencies, frequencyHz) {
+  for (let index = 0; index < frequencies.length; index++) {
+    if (Math.abs(frequencies[index] - frequencyHz) < DUPLICATE_TOLERANCE * frequencies[index]) return true;
+  }
+  return false;
+}
+
+function describePartials(partials, salience) {
   let weightedHz = 0;
   let totalWeight = 0;
   let energy = 0;
-  partials.forEach((partial, harmonic) => {
-    if (!partial) return;
-    weightedHz += (partial.amplitude * partial.frequencyHz) / harmonic;
-    totalWeight += partial.amplitude;
-    energy += partial.amplitude ** 2;
-  });
-  return {
-    pitch: convertHzToPitch(weightedHz / totalWeight),
-    salience: salience ** 2,
-    amplitude: Math.sqrt(energy),
-    partials,
-  };
+  for (let harmonic = 1; harmonic < partials.length; harmonic++) {
+    if (!partials[harmonic]) continue;
+    const { frequencyHz, amplitude } = partials[harmonic];
+    weightedHz += (amplitude * frequencyHz) / harmonic;
+    totalWeight += amplitude;
+    energy += amplitude * amplitude;
+  }
+  return { pitch: convertHzToPitch(weightedHz / totalWeight), salience, amplitude: Math.sqrt(energy), partials };
 }
 
-/** Returns each pitch as `{ pitch, salience, amplitude }`. Both measures are proportional to the signal level. */
+function estimateStrongestPitch(peaks, candidates, model, minSalience) {
+  let bestHz = 0;
+  let bestSalience = minSalience;
+  for (let index = 0; index < candidates.length; index++) {
+    const salience = calculateSalience(peaks, candidates[index], model);
+    if (salience <= bestSalience) continue;
+    bestHz = candidates[index];
+    bestSalience = salience;
+  }
+  return bestHz > 0 ? describePartials(collectPartials(peaks, bestHz), bestSalience) : null;
+}
+
+/** Returns each pitch as `{ pitch, salience, amplitude, partials }`. `salience` is proportional to the signal level. */
 export function estimatePitches(peaks, { minPitch, maxPitch }, model) {
   const minHz = convertPitchToHz(minPitch - 0.5);
   const maxHz = convertPitchToHz(maxPitch + 0.5);
   const estimates = [];
   let residualPeaks = peaks;
   while (estimates.length < model.maxPitchCount) {
-    const candidate = findBestCandidate(residualPeaks, minHz, maxHz, model);
-    if (!candidate.partials || candidate.salience ** 2 < MIN_RELATIVE_SALIENCE * estimates[0]?.salience) break;
-    estimates.push(describeCandidate(candidate));
-    residualPeaks = residualPeaks.filter((peak) => !candidate.partials.includes(peak));
+    const minSalience = MIN_RELATIVE_SALIENCE * (estimates[0]?.salience ?? 0);
+    const estimate = estimateStrongestPitch(
+      residualPeaks,
+      listCandidates(residualPeaks, minHz, maxHz),
+      model,
+      minSalience,
+    );
+    if (!estimate) break;
+    estimates.push(estimate);
+    residualPeaks = residualPeaks.filter((peak) => !estimate.partials.includes(peak));
   }
   return estimates;
 }

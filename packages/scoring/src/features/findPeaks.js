@@ -2,8 +2,6 @@
 
 /** -100 dBFS, below the quantization step of 16-bit audio. */
 const MIN_AMPLITUDE = 1e-5;
-/** -46 dB. A weaker partial is masked by the strongest one, and lossy encoders discard it. */
-const MIN_RELATIVE_AMPLITUDE = 0.005;
 /** The maxima of a noise spectrum are about three times as high as the minima between them. */
 const NOISE_PEAK_TO_VALLEY_RATIO = 3.5;
 const VALLEY_RADIUS = 4;
@@ -32,10 +30,10 @@ function interpolateBin(magnitudes, bin) {
   return bin + (0.5 * (left - right)) / (left + right);
 }
 
-/** Returns `{ magnitude, frequencyHz, amplitude }` in ascending frequency. `amplitude` is the excess over the local noise. */
-export function findPeaks(magnitudes, binHz, floor = MIN_RELATIVE_AMPLITUDE) {
+/** Returns `{ magnitude, frequencyHz, amplitude }` by frequency. `amplitude` is the excess over the local noise. */
+export function findPeaks(magnitudes, binHz, minRelativeAmplitude) {
   const { peakBins, cumulativeLogValleys, maxMagnitude } = findExtrema(magnitudes);
-  const threshold = Math.max(MIN_AMPLITUDE, floor * maxMagnitude);
+  const threshold = Math.max(MIN_AMPLITUDE, minRelativeAmplitude * maxMagnitude);
   const peaks = [];
   for (let index = 0; index < peakBins.length; index++) {
     const bin = peakBins[index];

@@ -9,8 +9,6 @@ const MAX_WINDOW_SEC = 0.15;
 /** Bounds memory. A long window, which only bass instruments need, then covers 2.5 kHz. */
 const MAX_BIN_COUNT = 426;
 const ENVELOPE_HARMONIC_COUNT = 10;
-/** Stevens's power law of loudness. It keeps one strong partial's vibrato from dominating the envelope. */
-const LOUDNESS_EXPONENT = 0.5;
 const VIBRATO_TOLERANCE = 0.02;
 
 /** Returns `{ binHz, frames }`, with the shortest window that resolves the harmonics of `minPitch`. */
@@ -26,7 +24,10 @@ export function computeSpectrogram(samples, minPitch) {
   return { binHz, frames };
 }
 
-/** Returns the combined amplitude of the harmonics of `pitch` in one frame. */
+/**
+ * Returns the combined amplitude of the harmonics of `pitch` in one frame. They add as square roots, close to
+ * Stevens's power law of loudness, so that one strong partial's vibrato does not dominate.
+ */
 export function measureHarmonicLevel({ binHz, frames }, frame, pitch) {
   const magnitudes = frames[frame];
   const fundamentalBin = convertPitchToHz(pitch) / binHz;
@@ -38,7 +39,7 @@ export function measureHarmonicLevel({ binHz, frames }, frame, pitch) {
     for (let bin = Math.round(centerBin * (1 - VIBRATO_TOLERANCE)); bin <= lastBin; bin++) {
       amplitude = Math.max(amplitude, magnitudes[bin]);
     }
-    loudness += amplitude ** LOUDNESS_EXPONENT;
+    loudness += Math.sqrt(amplitude);
   }
-  return loudness ** (1 / LOUDNESS_EXPONENT);
+  return loudness * loudness;
 }

@@ -2,7 +2,7 @@ import FFT from 'fft.js';
 import { SAMPLE_RATE } from '../decode/decodeAudio.js';
 
 export const FRAME_SEC = 0.01;
-/** The resampler's transition band starts here. */
+/** Above this frequency the resampler aliases. */
 export const MAX_FREQUENCY_HZ = 5000;
 
 export const countFrames = (samples) => Math.floor(samples.length / SAMPLE_RATE / FRAME_SEC);

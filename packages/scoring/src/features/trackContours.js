@@ -1,12 +1,19 @@
 // Pitch contours: frame-wise pitch estimates linked by continuity in time and pitch
 // (Salamon and Gómez, "Melody extraction from polyphonic music signals using pitch contour characteristics", 2012).
 import { least, max } from 'd3-array';
+import { scaleToUnit } from '../numeric.js';
 import { estimatePitches, MELODY_MODEL } from './estimatePitches.js';
 import { findPeaks } from './findPeaks.js';
 
+/** -46 dB. A weaker partial is masked by the strongest one. */
+const MIN_RELATIVE_AMPLITUDE = 0.005;
 const MAX_STEP_SEMITONES = 0.6;
 const MIN_CONTOUR_FRAMES = 4;
+const PROMINENT_DOMINANCE = [0.05, 0.5];
 const MAX_GAP_FRAMES = 3;
+
+/** Returns 0-1: how clearly a contour point stands out as one of the notes in its frame. */
+export const getProminence = (point) => scaleToUnit(point.dominance, PROMINENT_DOMINANCE);
 
 function extendContour(contour, point) {
   const lastPoint = contour.at(-1);
@@ -30,7 +37,7 @@ export function trackContours({ binHz, frames }, pitchRange) {
   const contours = [];
   let activeContours = [];
   for (let frame = 0; frame < frames.length; frame++) {
-    const peaks = findPeaks(frames[frame], binHz);
+    const peaks = findPeaks(frames[frame], binHz, MIN_RELATIVE_AMPLITUDE);
     const estimates = estimatePitches(peaks, pitchRange, MELODY_MODEL);
     const maxSalience = max(estimates, (estimate) => estimate.salience);
     activeContours = activeContours.filter((contour) => frame - contour.at(-1).frame <= MAX_GAP_FRAMES);

@@ -1,5 +1,5 @@
 // The acoustic reasons why a correct performance and its transcription differ. Each one withholds an error mark.
-import { isCertain, isProbable, STRONG_PRESENCE } from '../evidence.js';
+import { isCertain, isProbable, PROBABLE_CONFIDENCE, STRONG_PRESENCE } from '../evidence.js';
 import { sliceAround, sliceByStart } from '../numeric.js';
 import {
   convertPitchToHz,
@@ -74,25 +74,21 @@ export function isHeldOver(target, { playedNotes, profile }) {
   return candidates.some((played) => played.presence >= STRONG_PRESENCE && isSamePitch(played, target.note));
 }
 
-/** A mistimed match has another possible onset, on time: a scoop, a weak attack or the start of a spread chord. */
+/** A mistimed match has another possible onset, on time: a weak attack, or the start of a singer's scoop. */
 export function isOnsetAmbiguous({ note, match }, { playedNotes, profile }) {
   if (profile.isStruck || match.isStumble) return false;
   const isRepeat = !isCertain(match.played) || !isCertain(match.expected);
+  // Any consonant inside a sung note looks like a repetition.
   if (profile.isVoice && isRepeat) return true;
-  const onTime = { startSec: match.played.startSec - match.delaySec };
-  const isScoop = (played) =>
-    profile.isVoice &&
-    isProbable(played) &&
-    measureInterval(played, note) < MAX_INFLECTION_SEMITONES &&
-    match.delaySec > 0 &&
-    match.delaySec < MAX_INFLECTION_SEC;
-  return sliceAround(playedNotes, onTime, ON_TIME_SEC).some(
-    (played) =>
-      isScoop(played) ||
-      (isSamePitch(played, note) &&
-        played.presence >= STRONG_PRESENCE &&
-        (isProbable(played) || (isRepeat && played.confidence >= WEAK_ATTACK_CONFIDENCE))),
-  );
+
+  const onTimeNotes = sliceAround(playedNotes, { startSec: match.played.startSec - match.delaySec }, ON_TIME_SEC);
+  const minConfidence = isRepeat ? WEAK_ATTACK_CONFIDENCE : PROBABLE_CONFIDENCE;
+  const isAttack = (played) => played.presence >= STRONG_PRESENCE && played.confidence >= minConfidence;
+  if (onTimeNotes.some((played) => isSamePitch(played, note) && isAttack(played))) return true;
+
+  const canBeScoop = profile.isVoice && match.delaySec > 0 && match.delaySec < MAX_INFLECTION_SEC;
+  const isScoop = (played) => isProbable(played) && measureInterval(played, note) < MAX_INFLECTION_SEMITONES;
+  return canBeScoop && onTimeNotes.some(isScoop);
 }
 
 export function isOctaveUncertain(target, played, { profile }) {

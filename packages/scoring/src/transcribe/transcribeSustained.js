@@ -4,9 +4,10 @@ import { max, mean, sum } from 'd3-array';
 import { isProbable, STRONG_PRESENCE } from '../evidence.js';
 import { computeSpectrogram } from '../features/spectrogram.js';
 import { FRAME_SEC } from '../features/spectrum.js';
-import { trackContours } from '../features/trackContours.js';
+import { getProminence, trackContours } from '../features/trackContours.js';
 import { calculateWeightedMedian, scaleDecibels, scaleToUnit } from '../numeric.js';
-import { findTones, getProminence } from './findTones.js';
+import { findTones } from './findTones.js';
+import { resolveOctaves } from './resolveOctaves.js';
 import { measurePitch } from './segmentContour.js';
 import { splitByAttack } from './splitByAttack.js';
 
@@ -101,7 +102,7 @@ function extendOverWeakDips(notes) {
 
 export function transcribeSustained(samples, profile) {
   const spectrogram = computeSpectrogram(samples, profile.minPitch);
-  const tones = findTones(trackContours(spectrogram, profile), spectrogram, profile);
+  const tones = resolveOctaves(findTones(trackContours(spectrogram, profile), profile), spectrogram);
   const points = tones.flatMap((tone) => tone.points);
   const typicalAmplitude = calculateWeightedMedian(points, getAmplitude, getAmplitude);
   return tones.flatMap((tone) => describeNotes(tone, { spectrogram, typicalAmplitude, hasChords: profile.hasChords }));

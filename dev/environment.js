@@ -3,6 +3,9 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID } from './addresses.js';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
+/** The data directory of `npm run dev -- --ephemeral`. It exists only while that command runs. */
+export const EPHEMERAL_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/ephemeral-data');
+
 /** Variables that point Google's libraries at the emulators and keep them from probing for a cloud host. */
 export const EMULATOR_ENVIRONMENT = {
   GCLOUD_PROJECT: PROJECT_ID,

@@ -1,15 +1,20 @@
+import { existsSync } from 'node:fs';
 import { PORTS } from '@etudio/dev/addresses.js';
-import { ROOT_DIRECTORY } from '@etudio/dev/environment.js';
+import { EPHEMERAL_DATA_DIRECTORY, ROOT_DIRECTORY } from '@etudio/dev/environment.js';
 import { defineConfig } from '@playwright/test';
 import { createLaunchOptions, PHONE_CONTEXT_OPTIONS } from './support/browser.js';
 
+// Fixtures write media files where the stand-in server reads them.
+process.env.ETUDIO_DATA_DIRECTORY = EPHEMERAL_DATA_DIRECTORY;
+
 export default defineConfig({
-  outputDir: process.env.ETUDIO_TEST_RESULTS ?? '../test-results',
+  outputDir: '../test-results',
   globalSetup: './support/globalSetup.js',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
   workers: 2,
+  maxFailures: 6,
   reporter: 'list',
   use: {
     ...PHONE_CONTEXT_OPTIONS,
@@ -27,7 +32,7 @@ export default defineConfig({
     command: 'node dev/scripts/startDev.js --ephemeral',
     cwd: ROOT_DIRECTORY,
     url: `http://localhost:${PORTS.metro}/status`,
-    reuseExistingServer: true,
+    reuseExistingServer: existsSync(EPHEMERAL_DATA_DIRECTORY),
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
   },

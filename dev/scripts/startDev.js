@@ -1,11 +1,9 @@
 // `npm run dev`. With --lan it serves a phone; with --ephemeral it starts empty and keeps nothing, for browser tests.
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { mkdirSync, rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { PORTS } from '../addresses.js';
 import { createDevContext } from '../createDevContext.js';
-import { getDataDirectory, getStandInUrl } from '../environment.js';
+import { EPHEMERAL_DATA_DIRECTORY, getDataDirectory, getStandInUrl } from '../environment.js';
 import { TEST_PASSWORD } from '../fixtures/people.js';
 import { seedOnce, TEST_LOGINS } from '../seed/index.js';
 import { checkPrerequisites } from './checkPrerequisites.js';
@@ -22,7 +20,7 @@ async function stopServices(exitCode) {
   console.log('\nStopping…');
   for (const subprocess of subprocesses) subprocess.kill('SIGINT');
   await Promise.all(subprocesses);
-  if (flags.ephemeral) rmSync(getDataDirectory(), { recursive: true, force: true });
+  if (flags.ephemeral) rmSync(EPHEMERAL_DATA_DIRECTORY, { recursive: true, force: true });
   process.exit(exitCode);
 }
 
@@ -53,7 +51,7 @@ ${logins.join('\n')}
 
 async function main() {
   await checkPrerequisites(PORTS);
-  if (flags.ephemeral) process.env.ETUDIO_DATA_DIRECTORY = mkdtempSync(path.join(tmpdir(), 'etudio-'));
+  if (flags.ephemeral) process.env.ETUDIO_DATA_DIRECTORY = EPHEMERAL_DATA_DIRECTORY;
   mkdirSync(getDataDirectory(), { recursive: true });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopServices(0));
   if (flags.lan) serveLan();

@@ -1,5 +1,8 @@
 import { TEST_PASSWORD } from '@etudio/dev/fixtures/people.js';
 
+// Fixed in the slider's web build, whose track is inset by half of it at each end.
+const SLIDER_THUMB_SIZE = 20;
+
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -33,7 +36,8 @@ export async function setSlider(page, label, value) {
   const min = Number(await slider.getAttribute('aria-valuemin'));
   const max = Number(await slider.getAttribute('aria-valuemax'));
   const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: 1 + ((width - 2) * (value - min)) / (max - min), y: height / 2 } });
+  const x = SLIDER_THUMB_SIZE / 2 + ((width - SLIDER_THUMB_SIZE) * (value - min)) / (max - min);
+  await slider.click({ position: { x, y: height / 2 } });
 }
 
 export async function signIn(page, { email, password = TEST_PASSWORD }) {

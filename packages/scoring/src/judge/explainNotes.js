@@ -116,6 +116,12 @@ export function listRelatedNotes(played, { targets }) {
     .filter((note) => isProbable(note) && isHarmonicallyRelated(played, note));
 }
 
+/** A recorded reference has the pitch at full level there, so its transcription may have lost a repeated strike. */
+export function isSoundingInReference(played, { targets, profile }) {
+  const isAtFullLevel = (target) => target.played === played && target.note.presence === 1;
+  return profile.isStruck && sliceAround(targets, played, SPREAD_CHORD_SEC).some(isAtFullLevel);
+}
+
 /** The played note is a fragment, a harmonic or a singer's inflection of an expected note. */
 export function isPartOfExpectedNote(played, context) {
   const { isStruck, isVoice } = context.profile;

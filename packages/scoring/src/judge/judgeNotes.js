@@ -1,6 +1,6 @@
 // Score-informed verdicts: the written note is presumed played, and only clear evidence marks it otherwise
 // (after Benetos, Klapuri and Dixon, "Score-informed transcription for automatic piano tutoring", 2012).
-import { least } from 'd3-array';
+import { greatest, least } from 'd3-array';
 import { isCertain, isProbable } from '../evidence.js';
 import { sliceAround } from '../numeric.js';
 import { isSamePitch, measureInterval } from '../pitch.js';
@@ -11,6 +11,7 @@ import {
   isOnsetAmbiguous,
   isOvertoneOfHeldNote,
   isPartOfExpectedNote,
+  isSoundingInReference,
   isUnresolved,
   listRelatedNotes,
 } from './explainNotes.js';
@@ -25,15 +26,13 @@ const SLIP_SEMITONES = 4.5;
 const MIN_MISSED_CONFIDENCE = 0.8;
 const MIN_TIMING_SIMILARITY = 0.5;
 const MIN_EVENT_SIMILARITY = 0.4;
-/** A weaker dip in a sustained reference note does not account for an attack in the attempt. */
-const MIN_REFERENCE_DIP_CONFIDENCE = 0.15;
+/** A weaker trace in a recorded reference is an overtone or a ringing string, and accounts for no new note. */
+const MIN_CLAIM_CONFIDENCE = 0.15;
 
 /** Returns the Set of played notes that no expected note accounts for. */
 function findUnclaimedNotes(context) {
-  const { targets, playedNotes, profile } = context;
-  const claimingTargets = targets.filter(
-    ({ note }) => profile.isStruck || note.confidence > MIN_REFERENCE_DIP_CONFIDENCE,
-  );
+  const { targets, playedNotes } = context;
+  const claimingTargets = targets.filter(({ note }) => note.confidence > MIN_CLAIM_CONFIDENCE);
   const claimedNotes = new Set(claimingTargets.map((target) => target.played));
   return new Set(
     playedNotes.filter(
@@ -57,9 +56,9 @@ function canSubstitute(target, candidate, context) {
       (isIndependent || played.presence < 1)
     );
   }
-  return (
-    interval < SLIP_SEMITONES || (isIndependent && isCertain(candidate) && match?.similarity <= MIN_EVENT_SIMILARITY)
-  );
+  if (interval < ADJACENT_SEMITONES) return true;
+  if (!isCertain(candidate)) return false;
+  return interval < SLIP_SEMITONES || (isIndependent && match?.similarity <= MIN_EVENT_SIMILARITY);
 }
 
 function judgeTarget(target, unclaimedNotes, context) {
@@ -67,7 +66,8 @@ function judgeTarget(target, unclaimedNotes, context) {
   const candidates = sliceAround(context.playedNotes, target, ONSET_RADIUS_SEC).filter((other) =>
     unclaimedNotes.has(other),
   );
-  const isInOtherOctave = !played && candidates.some((candidate) => isOctaveUncertain(target, candidate, context));
+  const clearest = greatest(candidates, (candidate) => candidate.confidence);
+  const isInOtherOctave = !played && clearest && isOctaveUncertain(target, clearest, context);
   const substitute = least(
     candidates.filter((candidate) => canSubstitute(target, candidate, context)),
     (candidate) => measureInterval(note, candidate) - candidate.confidence,
@@ -101,7 +101,8 @@ function listExtraNotes(unclaimedNotes, runs, context) {
       isCertain(played) &&
       played.startSec > fromSec &&
       played.startSec < toSec &&
-      !isPartOfExpectedNote(played, context),
+      !isPartOfExpectedNote(played, context) &&
+      !isSoundingInReference(played, context),
   );
 }
 

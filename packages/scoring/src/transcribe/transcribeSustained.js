@@ -15,6 +15,8 @@ const ATTACK_FRAMES = 15;
 /** A note starts and ends 14 dB below the peak of its attack. */
 const AUDIBLE_RATIO = 0.2;
 const HISTORY_FRAMES = 10;
+const MIN_REPEAT_SEC = 0.1;
+const MIN_SYLLABLE_SEC = 0.16;
 const BODY_FRAMES = 40;
 const BODY_GAP_FRAMES = 6;
 // In each range, the evidence counts for nothing at the first value and is conclusive at the second.
@@ -27,6 +29,7 @@ const DIP_DB = [3, 9];
 const HISTORY_SHARE = [0.6, 0.2];
 /** Vibrato in a room dips as deeply as a tongued note, so a dip alone is never certain. */
 const MAX_REPEAT_CONFIDENCE = 0.8;
+const RECENT_NOTE_PENALTY = 0.6;
 const DOUBTFUL_CONFIDENCE = 0.2;
 
 const getAmplitude = (point) => point.amplitude;
@@ -61,11 +64,12 @@ function delimitNote(tonePoints, { startIndex, endIndex }) {
 function measureAttack({ body, history }, dipDb, recentConfidence) {
   const historyShare = sum(history, getProminence) / HISTORY_FRAMES / (mean(body, getProminence) + Number.EPSILON);
   const newPitch = Math.min(1 - recentConfidence, scaleToUnit(historyShare, HISTORY_SHARE));
-  const repeat = MAX_REPEAT_CONFIDENCE * scaleToUnit(dipDb, DIP_DB) * (1 - recentConfidence / 2);
+  const repeat = MAX_REPEAT_CONFIDENCE * scaleToUnit(dipDb, DIP_DB) * (1 - RECENT_NOTE_PENALTY * recentConfidence);
   return Math.max(newPitch, repeat);
 }
 
-function describeNotes(tone, { spectrogram, typicalAmplitude, hasChords }) {
+function describeNotes(tone, { spectrogram, typicalAmplitude }, { hasChords, isVoice }) {
+  const minRepeatSec = isVoice ? MIN_SYLLABLE_SEC : MIN_REPEAT_SEC;
   const getLead = hasChords ? getProminence : (point) => scaleToUnit(point.dominance, SOLO_DOMINANCE);
   const notes = [];
   for (const part of splitByAttack(tone.points, spectrogram)) {
@@ -74,7 +78,7 @@ function describeNotes(tone, { spectrogram, typicalAmplitude, hasChords }) {
     const { points, body } = note;
     const startSec = points[0].frame * FRAME_SEC;
     const level = max(points, getAmplitude) / typicalAmplitude;
-    const isSoonAfterNote = startSec - notes.at(-1)?.startSec < HISTORY_FRAMES * FRAME_SEC;
+    const isSoonAfterNote = startSec - notes.at(-1)?.startSec < minRepeatSec;
     const attack = measureAttack(note, part.dipDb, isSoonAfterNote ? notes.at(-1).confidence : 0);
     const audibleSec = sum(body, (point) => Math.sqrt(point.dominance)) * FRAME_SEC;
     const dominance = scaleDecibels(level, DOMINANT_DB) * scaleToUnit(sum(body, getLead) * FRAME_SEC, DOMINANT_SEC);
@@ -105,5 +109,5 @@ export function transcribeSustained(samples, profile) {
   const tones = resolveOctaves(findTones(trackContours(spectrogram, profile), profile), spectrogram);
   const points = tones.flatMap((tone) => tone.points);
   const typicalAmplitude = calculateWeightedMedian(points, getAmplitude, getAmplitude);
-  return tones.flatMap((tone) => describeNotes(tone, { spectrogram, typicalAmplitude, hasChords: profile.hasChords }));
+  return tones.flatMap((tone) => describeNotes(tone, { spectrogram, typicalAmplitude }, profile));
 }

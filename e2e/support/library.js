@@ -1,4 +1,5 @@
-import { fillField, getText, pressButton } from './actions.js';
+import { expect } from '@playwright/test';
+import { fillField, getButton, getText, pressButton } from './actions.js';
 
 export function fillSearch(page, text) {
   return fillField(page, 'Search title or composer', text);
@@ -7,6 +8,8 @@ export function fillSearch(page, text) {
 /** Searches the open Library for a piece and presses its card. */
 export async function openLibraryItem(page, title, instrument = 'Violin') {
   await fillSearch(page, `${title} ${instrument}`);
+  // The search is debounced, and a card that moves during a click is missed. Only cards have a comma in their name.
+  await expect(getButton(page, /, /)).toHaveCount(1);
   await pressButton(page, `${title}, ${instrument}`);
 }
 

@@ -80,6 +80,14 @@ test('accepts a variable-bit-rate MP3 file that has no frame count', async () =>
   assert.equal(Math.round((await inspectAudio({ audioPath })).durationSec), 10);
 });
 
+test('accepts a FLAC file that ends in 10 minutes of digital silence', async () => {
+  const audioPath = convertAudioFile(melodyPath, '-af aresample=8000,apad -t 610 -f flac');
+
+  const { durationSec } = await inspectAudio({ audioPath });
+
+  assert.ok(Math.abs(durationSec - 610) < 2, `durationSec is ${durationSec}`);
+});
+
 test('rejects a file that declares 16 minutes with too-long', async () => {
   const audioPath = convertAudioFile(melodyPath, '-af aresample=8000,apad -t 960 -f flac');
 

@@ -8,6 +8,8 @@ export const SAMPLE_RATE = 12000;
 const MAX_DURATION_SEC = 15 * 60;
 /** Encoder delay and padding make a complete file slightly shorter than its header declares. */
 const TRUNCATION_TOLERANCE_SEC = 0.5;
+/** In digital silence, the FLAC stream decoder can lose one frame of the several hundred in a chunk. */
+const MIN_DECODED_SHARE = 0.99;
 const MIN_INPUT_RATE = 8000;
 const MAX_INPUT_RATE = 384000;
 
@@ -58,7 +60,7 @@ async function decodeBytes(bytes) {
   }
 
   const decodedSec = sampleCount / SAMPLE_RATE;
-  if (decodedSec < declaredSec - TRUNCATION_TOLERANCE_SEC) {
+  if (decodedSec < MIN_DECODED_SHARE * declaredSec - TRUNCATION_TOLERANCE_SEC) {
     throw new Error(`the file is truncated at ${decodedSec.toFixed(1)} of ${declaredSec.toFixed(1)} seconds`);
   }
   if (sampleCount === 0) throw new Error('the file has no samples');

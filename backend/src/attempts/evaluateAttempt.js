@@ -1,4 +1,4 @@
-import { calculateTotalScore, isScoredContent, limitNoteMarks } from '@etudio/domain';
+import { calculateTotalScore, isScoredContent } from '@etudio/domain';
 import * as logger from 'firebase-functions/logger';
 import { readRecord } from '../core/firestoreRecords.js';
 import { requireVerifiedMedia, withMediaFile } from '../media/mediaFiles.js';
@@ -31,7 +31,7 @@ async function scoreRecording(context, { attempt, content, audioPath }) {
     rhythm: result.rhythm,
     tempo: result.tempo,
     playedTempoPct: result.playedTempoPct,
-    noteMarks: limitNoteMarks(result.noteMarks),
+    noteMarks: result.noteMarks,
   };
 }
 

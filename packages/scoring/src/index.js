@@ -3,6 +3,7 @@ import { containsSignal } from './features/containsSignal.js';
 import { summarizeAudio } from './features/summarizeAudio.js';
 
 export { analyzeReference, REFERENCE_VERSION } from './reference/analyzeReference.js';
+export { MAX_MARK_COUNT } from './score/createMarks.js';
 export { scoreAttempt } from './scoreAttempt.js';
 export { ScoringError } from './scoringError.js';
 

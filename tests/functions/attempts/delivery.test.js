@@ -6,7 +6,7 @@ import { processAttempt } from '@etudio/backend/src/attempts/processAttempt.js';
 import { SCALE_ID } from '@etudio/dev/fixtures/content.js';
 import { getAssignmentKeys, uploadAttempt } from '@etudio/dev/fixtures/homework.js';
 import { synthesizePerformance } from '@etudio/dev/fixtures/performanceAudio.js';
-import { MAX_NOTE_MARK_COUNT } from '@etudio/domain';
+import { MAX_MARK_COUNT } from '@etudio/scoring';
 import { assertFields } from '../../support/assertFields.js';
 import { TEST_NOW } from '../../support/testContext.js';
 import { createTestStudio } from '../../support/testStudio.js';
@@ -107,7 +107,7 @@ test('discards the result of a claim that a Retry has replaced', async () => {
 test('stores the largest result within the document size limit', async () => {
   const attemptId = await createWaitingAttempt();
   const mark = { type: 'wrongPitch', noteIndex: 5999, midi: 60, playedMidi: 61, cents: -12 };
-  const noteMarks = Array(MAX_NOTE_MARK_COUNT).fill({ ...mark, referenceTimeSec: 599.125, attemptTimeSec: 599.375 });
+  const noteMarks = Array(MAX_MARK_COUNT).fill({ ...mark, referenceTimeSec: 599.125, attemptTimeSec: 599.375 });
 
   await finishAttempt(context, await readDocument(`attempts/${attemptId}`), { state: 'scored', noteMarks });
 

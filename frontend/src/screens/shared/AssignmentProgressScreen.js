@@ -42,7 +42,7 @@ function AssignmentProgress({ assignment, navigation }) {
   const footer = mainAction && (
     <PillButton
       icon={mainAction.icon}
-      label={t(mainAction.labelKey)}
+      label={t(mainAction.labelKey, { context: attempts?.length === 0 ? 'empty' : undefined })}
       onPress={() => navigation.navigate(mainAction.routeName, { assignmentId }, { pop: true })}
     />
   );

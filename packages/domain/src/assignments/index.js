@@ -3,6 +3,5 @@ export * from './assignmentSchemas.js';
 export * from './assignmentStatus.js';
 export * from './attemptSummary.js';
 export * from './goal.js';
-export * from './limitNoteMarks.js';
 export * from './recordingTime.js';
 export * from './totalScore.js';

@@ -1,7 +1,7 @@
 import { roundToDigits } from '../numeric.js';
 
 /** At up to 130 bytes each, the marks stay under 900 KB, inside Firestore's limit of 1 MiB for a document. */
-const MAX_MARK_COUNT = 6500;
+export const MAX_MARK_COUNT = 6500;
 
 function describePlayedPitch({ type, expected, played }, { hasFixedPitch }) {
   let playedMidi = type === 'wrongPitch' || type === 'extra' ? Math.round(played.pitch) : expected.midi;

@@ -15,9 +15,15 @@ const builtFiles = readdirSync(BUILT_CATALOG_DIRECTORY, { recursive: true })
   .filter((stats) => stats.isFile());
 
 test('lists every part of the sources in the manifest', () => {
-  const describe = ({ id, title, composer, instrument, level }) => ({ id, title, composer, instrument, level });
+  const pickDisplayFields = ({ id, title, composer, instrument, level }) => ({
+    id,
+    title,
+    composer,
+    instrument,
+    level,
+  });
 
-  assert.deepEqual(entries.map(describe), parts.map(describe));
+  assert.deepEqual(entries.map(pickDisplayFields), parts.map(pickDisplayFields));
 });
 
 test('holds the manifest and three files per part, and no others', () => {

@@ -20,7 +20,7 @@ export default function createPlayback(getUri) {
   let rate = 1;
   let activeRun = null;
 
-  function pause() {
+  function pausePlayback() {
     if (!activeRun) return;
     const { player, subscription, endTimer } = activeRun;
     activeRun = null;
@@ -29,13 +29,13 @@ export default function createPlayback(getUri) {
     player?.pause();
     player?.remove();
     player?.release();
-    releaseAudioSession(pause);
+    releaseAudioSession(pausePlayback);
     state.update({ phase: 'idle' });
   }
 
   function failRun(run, error) {
     if (run !== activeRun) return;
-    pause();
+    pausePlayback();
     state.update({ error });
   }
 
@@ -59,7 +59,7 @@ export default function createPlayback(getUri) {
     if (run.isLooping) {
       playFrom(run, run.startSec);
     } else {
-      pause();
+      pausePlayback();
       state.update({ positionSec: run.endSec ? run.startSec : 0 });
     }
   }
@@ -67,7 +67,7 @@ export default function createPlayback(getUri) {
   function handleProgress(run, status) {
     // The system pauses a player for a phone call, and on iOS for unplugged headphones.
     if (run.phase === 'playing' && !status.playing && !status.isBuffering && run.player.paused) {
-      pause();
+      pausePlayback();
       return;
     }
     if (status.playing) run.phase = 'playing';
@@ -89,13 +89,13 @@ export default function createPlayback(getUri) {
   }
 
   /** Plays from `startSec` to `endSec` or the end of the file. It never rejects: a failure is the state's `error`. */
-  async function play({ startSec = state.getState().positionSec, endSec = null, isLooping = false } = {}) {
-    pause();
+  async function startPlayback({ startSec = state.getState().positionSec, endSec = null, isLooping = false } = {}) {
+    pausePlayback();
     const run = { phase: 'loading', startSec, endSec, isLooping };
     activeRun = run;
     state.update({ phase: 'loading', positionSec: startSec, error: null });
     try {
-      const [uri] = await Promise.all([getUri(), acquireAudioSession(PLAYBACK_MODE, pause)]);
+      const [uri] = await Promise.all([getUri(), acquireAudioSession(PLAYBACK_MODE, pausePlayback)]);
       if (run !== activeRun) return;
       run.player = createAudioPlayer(uri, PLAYER_OPTIONS);
       run.subscription = run.player.addListener('playbackStatusUpdate', (status) => handleStatus(run, status));
@@ -105,8 +105,8 @@ export default function createPlayback(getUri) {
     }
   }
 
-  function seek(positionSec) {
-    if (activeRun) play({ startSec: positionSec });
+  function seekToPosition(positionSec) {
+    if (activeRun) startPlayback({ startSec: positionSec });
     else state.update({ positionSec });
   }
 
@@ -116,5 +116,12 @@ export default function createPlayback(getUri) {
     if (activeRun && activeRun.phase !== 'loading') activeRun.player.setPlaybackRate(rate, 'high');
   }
 
-  return { getState: state.getState, subscribe: state.subscribe, play, pause, seek, setRate };
+  return {
+    getState: state.getState,
+    subscribe: state.subscribe,
+    play: startPlayback,
+    pause: pausePlayback,
+    seek: seekToPosition,
+    setRate,
+  };
 }

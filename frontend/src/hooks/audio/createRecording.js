@@ -36,7 +36,7 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
   let startPromise = null;
   let stopPromise = null;
 
-  const interrupt = () => stop('interrupted');
+  const interruptRecording = () => stopRecording('interrupted');
 
   function pollRecorder() {
     const { durationMillis, metering } = recorder.getStatus();
@@ -44,16 +44,16 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     const elapsedSec = Math.max(state.getState().elapsedSec, durationMillis / 1000);
     state.update({ elapsedSec, level: convertToLevel(metering) });
     // A phone call pauses the recorder and sends no event.
-    if (!recorder.isRecording) interrupt();
-    else if (elapsedSec >= TIME_LIMIT_SEC) stop('time-limit');
+    if (!recorder.isRecording) interruptRecording();
+    else if (elapsedSec >= TIME_LIMIT_SEC) stopRecording('time-limit');
   }
 
   function checkDiskSpace() {
-    if (getFreeDiskBytes() < MIN_FREE_BYTES_TO_CONTINUE) stop('storage-low');
+    if (getFreeDiskBytes() < MIN_FREE_BYTES_TO_CONTINUE) stopRecording('storage-low');
   }
 
   function resetState(error = null) {
-    releaseAudioSession(interrupt);
+    releaseAudioSession(interruptRecording);
     const isNativeError = error && !error.details;
     state.update({ ...IDLE_STATE, error: isNativeError ? createAppError('recording-failed', error.message) : error });
   }
@@ -62,7 +62,7 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     if (getFreeDiskBytes() < MIN_FREE_BYTES_TO_START) {
       throw createAppError('no-space-to-record', `a recording needs ${MIN_FREE_BYTES_TO_START} free bytes`);
     }
-    await acquireAudioSession(RECORDING_MODE, interrupt);
+    await acquireAudioSession(RECORDING_MODE, interruptRecording);
     // Without the options, iOS overwrites the previous file. It also starts a merely prepared recorder when the app
     // returns to the foreground, so `record` follows at once.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
@@ -78,7 +78,7 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     resetState(error);
   }
 
-  async function start() {
+  async function startRecording() {
     if (state.getState().phase !== 'idle') return;
     state.update({ phase: 'starting', error: null });
     startPromise = startRecorder().catch(handleStartFailure);
@@ -100,11 +100,17 @@ export default function createRecording({ recorder, getFreeDiskBytes, onStop }) 
     }
   }
 
-  async function stop(stopReason) {
+  async function stopRecording(stopReason) {
     await startPromise;
     if (state.getState().phase === 'recording') stopPromise = stopRecorder(stopReason);
     await stopPromise;
   }
 
-  return { getState: state.getState, subscribe: state.subscribe, start, stop, interrupt };
+  return {
+    getState: state.getState,
+    subscribe: state.subscribe,
+    start: startRecording,
+    stop: stopRecording,
+    interrupt: interruptRecording,
+  };
 }

@@ -176,8 +176,8 @@ describe('registration', () => {
 
   test('removes the token at sign-out', async () => {
     const { adapters } = await renderListener('teacher');
-    const wrapper = ({ children }) => <AdapterContext value={adapters}>{children}</AdapterContext>;
-    const { result } = renderHook(useUnregisterDevice, { wrapper });
+    const AdapterProvider = ({ children }) => <AdapterContext value={adapters}>{children}</AdapterContext>;
+    const { result } = renderHook(useUnregisterDevice, { wrapper: AdapterProvider });
 
     await act(async () => result.current('teacher-1'));
 
